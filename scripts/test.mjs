@@ -1,0 +1,19 @@
+// Runs every check, the quickest first, and stops at the first failure.
+import {spawnSync} from 'node:child_process';
+
+const checks = [
+  'npm run -s lint',
+  'npm run -s types',
+  'npm run -s imports',
+  'npm run -s test:unit',
+  'npm run -s build:web -- --logLevel warn',
+  'npm run -s test:browser',
+];
+
+for (const check of checks) {
+  console.log(`\n> ${check}`);
+  const {status} = spawnSync(check, {shell: true, stdio: 'inherit'});
+  if (status !== 0) {
+    process.exit(status ?? 1);
+  }
+}
