@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import {gameSchema, type Game} from './model';
+import {finalScore} from './standing';
+
+/** What a list of games needs, so that it never has to read their entries. */
+export const gameCardSchema = gameSchema
+  .pick({
+    id: true,
+    createdAt: true,
+    status: true,
+    homeName: true,
+    awayName: true,
+    homeColour: true,
+    awayColour: true,
+    source: true,
+    walkover: true,
+  })
+  .extend({score: z.object({home: z.number(), away: z.number()})});
+export type GameCard = z.infer<typeof gameCardSchema>;
+
+export function cardOf(game: Game): GameCard {
+  const {id, createdAt, status, source, walkover} = game;
+  const {homeName, awayName, homeColour, awayColour} = game;
+  return {
+    id,
+    createdAt,
+    status,
+    homeName,
+    awayName,
+    homeColour,
+    awayColour,
+    source,
+    walkover,
+    score: finalScore(game),
+  };
+}

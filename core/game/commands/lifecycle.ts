@@ -1,0 +1,39 @@
+import {fitsName, tidyName} from '../../text/names';
+import {MAX_DETAIL_LENGTH} from '../limits';
+import {NOTHING_PENDING, type Game} from '../model';
+import type {Handler} from './types';
+
+/** Stops the clocks at their stored values and forgets every monotonic time. */
+export function withoutAnchors(game: Game): Game {
+  return {...game, clockRunning: false, anchor: 0, pending: NOTHING_PENDING};
+}
+
+export const finish: Handler<'finish'> = (game, {walkover}, now) => ({
+  ...withoutAnchors(game),
+  status: 'finished',
+  finishedAt: new Date(now.wall).toISOString(),
+  walkover: walkover ?? null,
+});
+
+export const reopen: Handler<'reopen'> = game => ({
+  ...game,
+  status: 'live',
+  finishedAt: null,
+  walkover: null,
+});
+
+export const swapSides: Handler<'swapSides'> = game => ({
+  ...game,
+  sidesSwapped: !game.sidesSwapped,
+});
+
+export const describe: Handler<'describe'> = (game, command) => {
+  const details = {
+    competition: tidyName(command.competition),
+    venue: tidyName(command.venue),
+    referee: tidyName(command.referee),
+  };
+  return Object.values(details).every(text => fitsName(text, MAX_DETAIL_LENGTH))
+    ? {...game, ...details}
+    : 'detailTooLong';
+};

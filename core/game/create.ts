@@ -1,0 +1,59 @@
+import {periodLengthMs} from '../rules/periods';
+import type {RuleProfile} from '../rules/profile';
+import {tidyName} from '../text/names';
+import {recordId} from './log';
+import {NOTHING_PENDING, TEAMS} from './model';
+import type {Game, Moment, Team, TeamColour} from './model';
+import type {RosterLine} from './roster';
+
+export interface TeamSetup {
+  name: string;
+  colour: TeamColour;
+  roster: RosterLine[];
+}
+
+export interface GameSetup extends Record<Team, TeamSetup> {
+  /** With the edition and the shot clock as chosen for this game. */
+  profile: RuleProfile;
+  source: Game['source'];
+}
+
+export function createGame(id: string, setup: GameSetup, now: Moment): Game {
+  const {profile, home, away, source} = setup;
+  const players = TEAMS.flatMap(team =>
+    setup[team].roster.map(({number, name}) => ({team, number, name})),
+  );
+  return {
+    id,
+    createdAt: new Date(now.wall).toISOString(),
+    finishedAt: null,
+    updatedAt: now.wall,
+    status: 'live',
+    profileSnapshot: profile,
+    homeName: tidyName(home.name),
+    awayName: tidyName(away.name),
+    homeColour: home.colour,
+    awayColour: away.colour,
+    competition: '',
+    venue: '',
+    referee: '',
+    grandfathered: false,
+    source,
+    sidesSwapped: false,
+    walkover: null,
+    currentPeriod: 1,
+    gameClockMs: periodLengthMs(profile, 1),
+    shotClockMs: profile.shotClockFull * 1000,
+    clockRunning: false,
+    shotHeld: false,
+    anchor: 0,
+    pending: NOTHING_PENDING,
+    players: players.map((player, index) => ({
+      id: recordId(index, now),
+      gameId: id,
+      ...player,
+      updatedAt: now.wall,
+    })),
+    events: [],
+  };
+}
