@@ -5,6 +5,7 @@ const checks = [
   'npm run -s lint',
   'npm run -s types',
   'npm run -s imports',
+  'npm run -s check:native',
   'npm run -s test:unit',
   'npm run -s build:web -- --logLevel warn',
   'npm run -s test:browser',

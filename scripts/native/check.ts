@@ -1,0 +1,22 @@
+// Checks what can be checked of the native projects with no SDK. Nothing is compiled.
+import {androidProblems, unimplementedSpecs} from './android';
+import {IOS_SOURCES, iosProblems} from './ios';
+import {phoneProblems} from './phone';
+import {reactNative, report, scratchFolder} from './project';
+import {syntaxProblems} from './syntax';
+
+const GRADLE_ROOTS = ['android'];
+
+const generated = scratchFolder();
+reactNative(['codegen', '--source', 'app', '--outputPath', generated]);
+
+report(
+  'syntax of Kotlin, Swift and XML',
+  [IOS_SOURCES, ...GRADLE_ROOTS].flatMap(syntaxProblems),
+);
+report('autolinking and entry points', phoneProblems());
+report('codegen', unimplementedSpecs(GRADLE_ROOTS, generated));
+report('ios', iosProblems(generated));
+for (const gradleRoot of GRADLE_ROOTS) {
+  report(gradleRoot, androidProblems(gradleRoot, generated));
+}

@@ -1,0 +1,102 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {parse} from 'plist';
+import {project} from 'xcode';
+import {name as appName, displayName} from '../../app.json';
+import {codegenConfig} from '../../package.json';
+import {filesIn, read, ROOT, unless} from './project';
+
+export const IOS_SOURCES = `ios/${appName}`;
+const ICON_FONTS =
+  'node_modules/@react-native-vector-icons/material-design-icons/fonts';
+
+function filesInTarget(): string[] {
+  const xcode = project(
+    path.join(ROOT, `${IOS_SOURCES}.xcodeproj/project.pbxproj`),
+  );
+  xcode.parseSync();
+  const phases = [
+    xcode.pbxSourcesBuildPhaseObj(),
+    xcode.pbxResourcesBuildPhaseObj(),
+  ];
+  return phases
+    .flatMap(phase => phase.files)
+    .map(({value}) => xcode.pbxBuildFileSection()[value]?.fileRef ?? value)
+    .map(id => xcode.pbxFileReferenceSection()[id]?.path ?? id)
+    .map(file => path.resolve(ROOT, 'ios', file.replaceAll('"', '')));
+}
+
+function targetProblems(fonts: string[]): string[] {
+  const inTarget = filesInTarget();
+  const onDisk = filesIn(
+    IOS_SOURCES,
+    /\.(swift|mm?|storyboard|xcassets|xcprivacy)$/,
+  );
+  return [
+    ...[...onDisk, ...fonts].flatMap(file =>
+      unless(inTarget.includes(file), `${file} is not in the target`),
+    ),
+    ...inTarget.flatMap(file =>
+      unless(fs.existsSync(file), `The target names a missing file, ${file}`),
+    ),
+  ];
+}
+
+function plistProblems(fonts: string[]): string[] {
+  const info = parse(read(`${IOS_SOURCES}/Info.plist`));
+  const privacy = JSON.stringify(
+    parse(read(`${IOS_SOURCES}/PrivacyInfo.xcprivacy`)),
+  );
+  const lists = (key: string, item: string) =>
+    unless([info[key]].flat().includes(item), `${key} lacks ${item}`);
+  return [
+    ...lists('CFBundleDisplayName', displayName),
+    ...fonts.flatMap(font => lists('UIAppFonts', path.basename(font))),
+    ...['Portrait', 'LandscapeLeft', 'LandscapeRight'].flatMap(side =>
+      lists(
+        'UISupportedInterfaceOrientations',
+        `UIInterfaceOrientation${side}`,
+      ),
+    ),
+    ...unless(
+      privacy.includes('35F9.1'),
+      'The privacy manifest gives no reason for reading the time since boot',
+    ),
+  ];
+}
+
+/** Each provider named in package.json has every method of its generated protocol. */
+function moduleProblems(generated: string): string[] {
+  const {name, ios} = codegenConfig;
+  const header = read(
+    path.join(generated, 'build/generated/ios/ReactCodegen', name, `${name}.h`),
+  );
+  const signatures = (text: string) =>
+    (text.match(/^- \([^;{]+/gm) ?? []).map(signature =>
+      signature.replace(/\s+/g, ' ').trim(),
+    );
+  return Object.entries(ios.modulesProvider).flatMap(([module, provider]) => {
+    const source = read(`${IOS_SOURCES}/${provider}.mm`);
+    const protocol = new RegExp(`@protocol ${module}Spec [^]+?@end`).exec(
+      header,
+    );
+    if (!protocol || !source.includes(`@implementation ${provider}`)) {
+      return [`${provider} does not provide ${module}`];
+    }
+    return signatures(protocol[0]).flatMap(signature =>
+      unless(
+        signatures(source).includes(signature),
+        `${provider} lacks ${signature}`,
+      ),
+    );
+  });
+}
+
+export function iosProblems(generated: string): string[] {
+  const fonts = filesIn('src/assets/fonts', /\.ttf$/);
+  return [
+    ...targetProblems(fonts),
+    ...plistProblems([...fonts, ...filesIn(ICON_FONTS, /\.ttf$/)]),
+    ...moduleProblems(generated),
+  ];
+}
