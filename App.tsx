@@ -1,0 +1,51 @@
+import {FullPageMessage} from 'components/Screen/FullPageMessage';
+import {palette} from 'configuration/palette';
+import {launch, type Launch} from 'data/redux/launch';
+import {createAppStore} from 'data/redux/store';
+import {startFeatures} from 'features/startFeatures';
+import {storageText} from 'i18n/en/storage';
+import {useEffect, useState, type ReactElement} from 'react';
+import {StatusBar, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {Scenes} from 'scenes';
+import {services} from 'services';
+
+const store = createAppStore(services);
+const launched = launch(store).then(outcome => {
+  if (outcome === 'ready') {
+    startFeatures(store);
+  }
+  return outcome;
+});
+
+export default function App(): ReactElement {
+  const [outcome, setOutcome] = useState<Launch>();
+  useEffect(() => {
+    void launched.then(setOutcome);
+  }, []);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <Provider store={store}>
+          {outcome === 'ready' && <Scenes />}
+          {outcome === 'newerData' && (
+            <FullPageMessage
+              title={storageText.newerTitle}
+              body={storageText.newerBody}
+            />
+          )}
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1, backgroundColor: palette.page},
+});

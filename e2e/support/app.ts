@@ -1,0 +1,83 @@
+import {test as base, expect, type Page} from '@playwright/test';
+
+export {expect};
+
+/** Fails any test in which the page throws, and records each vibration. */
+export const test = base.extend({
+  page: async ({page}, run) => {
+    const errors: Error[] = [];
+    page.on('pageerror', error => errors.push(error));
+    await page.addInitScript(() => {
+      const recorded: unknown[] = ((window as any).vibrations = []);
+      navigator.vibrate = (pattern: any) => recorded.push(pattern) > 0;
+    });
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Screens lower in the stack stay in the page, hidden. */
+export const el = (page: Page, id: string) =>
+  page.getByTestId(id).filter({visible: true});
+
+export async function tap(page: Page, ...ids: string[]) {
+  for (const id of ids) {
+    await el(page, id).click();
+  }
+}
+
+export async function expectTexts(
+  page: Page,
+  texts: Record<string, string | RegExp>,
+) {
+  for (const [id, text] of Object.entries(texts)) {
+    await expect(el(page, id), id).toHaveText(text);
+  }
+}
+
+export const vibrations = (page: Page): Promise<number[][]> =>
+  page.evaluate(() => (window as any).vibrations);
+
+/** Opens the app with its time standing still. Move it with `pass`. */
+export async function openFrozen(page: Page, address = './') {
+  await page.clock.install({time: new Date('2027-01-09T17:59:00')});
+  await page.clock.pauseAt(new Date('2027-01-09T18:00:00'));
+  await page.goto(address);
+}
+
+export const pass = (page: Page, seconds: number) =>
+  page.clock.fastForward(Math.round(seconds * 1000));
+
+export interface Setup {
+  home?: string;
+  away?: string;
+  /** Test ids to tap before starting, such as `edition-2024`. */
+  choices?: string[];
+}
+
+/** From Home to the game screen, as Harbour against Ridge. */
+export async function startGame(page: Page, setup: Setup = {}) {
+  const {home = '0 00 4 5 7 9 14', away = '4 5 7 10', choices = []} = setup;
+  await tap(page, 'new-game');
+  await el(page, 'home-name').fill('Harbour');
+  await el(page, 'away-name').fill('Ridge');
+  await el(page, 'home-roster').fill(home);
+  await el(page, 'away-roster').fill(away);
+  await tap(page, ...choices, 'start-game');
+  await expect(el(page, 'game-clock')).toBeVisible();
+}
+
+/** From the game screen to Summary. */
+export async function finishGame(page: Page) {
+  await tap(page, 'game-menu', 'end-game', 'confirm');
+  await expect(el(page, 'box-score')).toBeVisible();
+}
+
+/** The serious and critical faults that axe finds on the screen. */
+export async function accessFaults(page: Page): Promise<string[]> {
+  await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
+  const {violations} = await page.evaluate(() => (window as any).axe.run());
+  return violations
+    .filter(({impact}: any) => impact === 'serious' || impact === 'critical')
+    .map(({id, nodes}: any) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+}

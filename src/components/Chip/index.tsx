@@ -1,0 +1,60 @@
+import {Text} from 'components/Text';
+import {palette} from 'configuration/palette';
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {opacity, radius, space, TARGET} from 'theme/tokens';
+import {toneFills} from 'theme/tones';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** Left out for a chip that acts, and is not one of a choice. */
+  chosen?: boolean;
+  /** Shows this colour in place of the label. */
+  swatch?: string;
+  testID?: string;
+}
+
+export function Chip(props: Props): ReactElement {
+  const {label, onPress, chosen, swatch, testID} = props;
+  return (
+    <Pressable
+      role={chosen === undefined ? 'button' : 'radio'}
+      aria-checked={chosen}
+      aria-label={label}
+      testID={testID}
+      onPress={() => onPress()}
+      style={({pressed}) => [
+        styles.chip,
+        toneFills.plain,
+        chosen && (swatch ? styles.ringed : styles.chosen),
+        !swatch && styles.padded,
+        pressed && styles.pressed,
+      ]}>
+      {swatch ? (
+        <View style={[styles.swatch, {backgroundColor: swatch}]} />
+      ) : (
+        <Text variant="small" style={styles.label}>
+          {label}
+        </Text>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  padded: {paddingHorizontal: space.md, paddingVertical: space.xs},
+  chosen: {backgroundColor: palette.chosen, borderColor: palette.brightRedEdge},
+  ringed: {borderColor: palette.text, borderWidth: 2},
+  swatch: {width: 26, height: 26, borderRadius: radius.pill},
+  label: {textAlign: 'center'},
+  pressed: {opacity: opacity.pressed, transform: [{scale: 0.98}]},
+});

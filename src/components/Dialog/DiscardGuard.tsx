@@ -1,0 +1,30 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {commonText} from 'i18n/en/common';
+import {useState, type ReactElement} from 'react';
+import {Dialog} from '.';
+
+/** Asks before Back leaves a screen with unsaved typing. Other ways out, such as `popTo` or `replace`, pass. */
+export function DiscardGuard({dirty}: {dirty: boolean}): ReactElement | null {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(dirty, ({data: {action}}) =>
+    action.type === 'GO_BACK' || action.type === 'POP'
+      ? setLeaving(action)
+      : navigation.dispatch(action),
+  );
+  return (
+    leaving && (
+      <Dialog
+        title={commonText.discard.title}
+        confirmLabel={commonText.discard.confirm}
+        cancelLabel={commonText.discard.cancel}
+        onConfirm={() => navigation.dispatch(leaving)}
+        onCancel={() => setLeaving(null)}
+      />
+    )
+  );
+}

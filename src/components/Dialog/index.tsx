@@ -1,0 +1,64 @@
+import {Button} from 'components/Button';
+import {Panel} from 'components/Panel';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {palette} from 'configuration/palette';
+import {commonText} from 'i18n/en/common';
+import type {ReactElement, ReactNode} from 'react';
+import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {space} from 'theme/tokens';
+
+interface Props {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm(): void;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+/** A question that must be answered. Render it only while it is being asked. */
+export function Dialog(props: Props): ReactElement {
+  const {title, message, confirmLabel, onConfirm, onCancel} = props;
+  return (
+    <Modal
+      transparent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onCancel}>
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
+        <Panel title={title} style={styles.card}>
+          {message !== undefined && <Text>{message}</Text>}
+          {props.children}
+          <Row wrap>
+            <Button
+              grow
+              label={props.cancelLabel ?? commonText.cancel}
+              testID="cancel"
+              onPress={onCancel}
+            />
+            <Button
+              grow
+              tone="accent"
+              label={confirmLabel}
+              testID="confirm"
+              onPress={onConfirm}
+            />
+          </Row>
+        </Panel>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {backgroundColor: palette.scrim},
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.lg,
+  },
+  card: {width: '100%', maxWidth: 420},
+});

@@ -1,0 +1,31 @@
+import {Button} from 'components/Button';
+import {FullPageMessage} from 'components/Screen/FullPageMessage';
+import {commonText} from 'i18n/en/common';
+import {Component, type ReactNode} from 'react';
+
+interface State {
+  failed: boolean;
+}
+
+export class ErrorBoundary extends Component<{children: ReactNode}, State> {
+  state: State = {failed: false};
+
+  static getDerivedStateFromError(): State {
+    return {failed: true};
+  }
+
+  render(): ReactNode {
+    const {title, body, retry} = commonText.crash;
+    return this.state.failed ? (
+      <FullPageMessage title={title} body={body}>
+        <Button
+          tone="accent"
+          label={retry}
+          onPress={() => this.setState({failed: false})}
+        />
+      </FullPageMessage>
+    ) : (
+      this.props.children
+    );
+  }
+}

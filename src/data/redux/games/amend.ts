@@ -1,0 +1,34 @@
+import type {Command, Refusal} from 'core/game/commands/types';
+import {play} from 'core/game/play';
+import type {GameThunk} from '../gameStore';
+import {liveChanged} from '../live/slice';
+import {saveGame} from './archive';
+
+/** Corrects the finished game that is open. */
+export const amendOpenGame =
+  (command: Command): GameThunk<Refusal | null> =>
+  (dispatch, getState, {time}) => {
+    const {open} = getState().games;
+    if (!open) {
+      return 'gameFinished';
+    }
+    const {game, refusal} = play(open, command, time.read());
+    if (game !== open) {
+      dispatch(saveGame(game));
+    }
+    return refusal;
+  };
+
+/** Makes the open game live again, unless another one is. Its stored copy stays until it is finished anew. */
+export const reopenGame =
+  (): GameThunk<boolean> =>
+  (dispatch, getState, {time}) => {
+    const {live, games} = getState();
+    if (live.game || !games.open) {
+      return false;
+    }
+    const now = time.read();
+    const {game} = play(games.open, {type: 'reopen'}, now);
+    dispatch(liveChanged({game, changedAt: now}));
+    return true;
+  };

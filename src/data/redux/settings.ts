@@ -1,0 +1,28 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {EDITIONS, LATEST_EDITION} from 'core/rules/editions';
+import {FEDERATION} from 'core/rules/presets';
+import * as z from 'zod';
+
+export const settingsSchema = z.object({
+  defaultProfileId: z.string(),
+  defaultEdition: z.enum(EDITIONS),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+const initialState: Settings = {
+  defaultProfileId: FEDERATION.id,
+  defaultEdition: LATEST_EDITION,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged: (state, {payload}: PayloadAction<Partial<Settings>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const {settingsChanged} = settingsSlice.actions;

@@ -1,0 +1,50 @@
+import {
+  combineReducers,
+  configureStore,
+  type EnhancedStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {createVault, type Vault} from 'services/storage/vault';
+import type {Services} from 'services/types';
+import {accessSchema, accessSlice} from './access';
+import {boardSlice} from './board';
+import {gameReducers} from './gameStore';
+import {persisted} from './persisted';
+import {profilesSchema, profilesSlice} from './profiles';
+import {settingsSchema, settingsSlice} from './settings';
+
+const rootReducer = (vault: Vault) =>
+  combineReducers({
+    ...gameReducers(vault),
+    board: boardSlice.reducer,
+    access: persisted(vault, accessSlice, accessSchema),
+    profiles: persisted(vault, profilesSlice, profilesSchema),
+    settings: persisted(vault, settingsSlice, settingsSchema),
+  });
+
+export type RootState = ReturnType<ReturnType<typeof rootReducer>>;
+export type Extra = Services & {vault: Vault};
+export type AppDispatch = ThunkDispatch<RootState, Extra, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Extra,
+  UnknownAction
+>;
+export type AppStore = EnhancedStore<RootState> & {dispatch: AppDispatch};
+
+export function createAppStore(services: Services): AppStore {
+  const vault = createVault(services.storage, services.time);
+  return configureStore({
+    reducer: rootReducer(vault),
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: {...services, vault}},
+        // Both checks walk the whole live game on every tap.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

@@ -1,0 +1,28 @@
+import {useNavigation} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type {Feature} from 'core/access/gates';
+
+export type Routes = {
+  Home: undefined;
+  Setup: undefined;
+  Game: undefined;
+  Summary: {gameId: string};
+  Paywall: {reason: Feature};
+
+  Statistics: undefined;
+  Settings: undefined;
+
+  Study: undefined;
+};
+
+export type SceneProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+  return useNavigation();
+}

@@ -1,0 +1,25 @@
+import type {Cue} from 'core/game/cues';
+import {teamName, type Game} from 'core/game/model';
+import {findPlayer} from 'core/game/standing';
+
+function describe(game: Game, {kind, team, playerId}: Cue): string {
+  const side = team ? teamName(game, team) : '';
+  switch (kind) {
+    case 'shotClock':
+      return 'Shot clock expired';
+    case 'periodEnd':
+      return 'End of period';
+    case 'foulOut':
+      return playerId
+        ? `${side} #${findPlayer(game, playerId)?.number} is out`
+        : `${side} coach is disqualified`;
+    case 'bonus':
+      return `Bonus: ${side} reached the foul limit`;
+    case 'warning':
+      return 'Warning signal';
+    case 'countdownEnd':
+      return 'Time to play';
+  }
+}
+
+export const cueText = {describe};

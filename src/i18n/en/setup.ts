@@ -1,0 +1,75 @@
+import {MAX_PLAYERS} from 'core/game/limits';
+import type {ParsedRoster, RosterError} from 'core/game/roster';
+import type {RuleProfile} from 'core/rules/profile';
+import {MAX_NAME_LENGTH} from 'core/text/names';
+
+const quoted = (text: string): string =>
+  `“${text.length > 40 ? `${text.slice(0, 40)}…` : text}”`;
+
+function rosterError({kind, subject}: RosterError): string {
+  switch (kind) {
+    case 'badNumber':
+      return `${quoted(subject)} is not a shirt number. Use 0 to 99, or 00.`;
+    case 'duplicateNumber':
+      return `Number ${subject} is listed twice.`;
+    case 'noNumber':
+      return `${quoted(subject)} has no shirt number.`;
+    case 'ambiguousLine':
+      return `It is unclear which number goes with which name in ${quoted(subject)}. Put one player on each line.`;
+    case 'nameTooLong':
+      return `${quoted(subject)} is longer than ${MAX_NAME_LENGTH} characters.`;
+    case 'tooManyPlayers':
+      return `A team has ${MAX_PLAYERS} players at most, so there is no room for number ${subject}.`;
+    case 'textTooLong':
+      return 'This is far too long for a roster. Paste only the players.';
+  }
+}
+
+function rosterHint({players, headings}: ParsedRoster): string {
+  if (players.length === 0) {
+    return 'Optional. Type numbers, or paste a list with names.';
+  }
+  const count = `${players.length} player${players.length > 1 ? 's' : ''}`;
+  const numbers = players.map(({number}) => number).join(', ');
+  const skipped = headings.map(line => ` Skipped as a title: ${quoted(line)}.`);
+  return `${count}: ${numbers}.${skipped.join('')}`;
+}
+
+function profileSummary(profile: RuleProfile): string {
+  const {timeoutsFirstHalf, timeoutsSecondHalf, timeoutsOvertime} = profile;
+  return [
+    `${profile.periods} × ${profile.periodMinutes} min`,
+    `out at ${profile.playerFoulLimit} fouls`,
+    `bonus at ${profile.teamBonusThreshold}`,
+    `time-outs ${timeoutsFirstHalf}/${timeoutsSecondHalf}/${timeoutsOvertime}`,
+  ].join(' · ');
+}
+
+export const setupText = {
+  title: 'New game',
+  rules: 'Rules',
+  profile: 'Rule profile',
+  edition: 'Edition',
+  shotClock: ({shotClockFull, shotClockShort}: RuleProfile): string =>
+    `Shot clock (${shotClockFull}/${shotClockShort})`,
+  noShotClock: 'This profile has no shot clock.',
+  team: {home: 'Home team', away: 'Away team'},
+  name: 'Team name',
+  nameTooLong: `Use ${MAX_NAME_LENGTH} characters at most.`,
+  colour: 'Colour',
+  colours: {
+    white: 'White',
+    yellow: 'Yellow',
+    red: 'Red',
+    blue: 'Blue',
+    green: 'Green',
+  },
+  roster: 'Roster',
+  rosterExample: '4 5 00\n7 Ana',
+  earlierTeams: 'Earlier teams',
+  start: 'Start game',
+  fixErrors: (team: string): string => `Check the ${team.toLowerCase()}.`,
+  rosterError,
+  rosterHint,
+  profileSummary,
+};

@@ -1,0 +1,26 @@
+import type {ProblemKind} from 'services/storage/vault';
+
+const PARTS: Record<string, string> = {
+  live: 'The live game',
+  game: 'A finished game',
+  card: 'Part of the list of games',
+  profiles: 'The list of rule profiles',
+  settings: 'The record of your settings',
+};
+
+const FATES: Record<ProblemKind, string> = {
+  damaged: 'was damaged and has been set aside. Everything else is intact.',
+  newer:
+    'was saved by a newer version of the app and is untouched. Update the app to open it.',
+  unreadable:
+    'could not be read. It is untouched, and changes to it are not being saved. Restart the app to try again.',
+};
+
+export const storageText = {
+  problem: (key: string, kind: ProblemKind): string =>
+    `${PARTS[key.split('/')[0] ?? ''] ?? `Saved data (${key})`} ${FATES[kind]}`,
+  writeFailing: 'Not saved yet. Retrying: check your free space.',
+  newerTitle: 'Update the app',
+  newerBody:
+    'Your data was saved by a newer version of this app. It is untouched, and will open once you update.',
+};

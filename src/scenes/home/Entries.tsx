@@ -1,0 +1,53 @@
+import {Button} from 'components/Button';
+import {Row} from 'components/Row';
+import {StorageNotices} from 'features/storageNotices';
+import {homeText} from 'i18n/en/home';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {HeroButton} from './HeroButton';
+import {styles} from './styles';
+import type {HomeModel} from './viewModel';
+
+/** The ways on from Home. */
+export function Entries({home}: {home: HomeModel}): ReactElement {
+  const newGame = {
+    label: homeText.newGame,
+    testID: 'new-game',
+    onPress: home.newGame,
+  };
+  return (
+    <View style={styles.stack}>
+      <StorageNotices />
+      {home.gameIsLive ? (
+        <>
+          <HeroButton
+            label={homeText.resume}
+            testID="resume-game"
+            onPress={home.resume}
+          />
+          <Button icon="plus" style={styles.pill} {...newGame} />
+        </>
+      ) : (
+        <HeroButton {...newGame} />
+      )}
+      <Row wrap>
+        <Button
+          grow
+          icon="school"
+          label={homeText.study}
+          testID="open-study"
+          style={styles.pill}
+          onPress={home.openStudy}
+        />
+        <Button
+          grow
+          icon="chart-bar"
+          label={homeText.statistics}
+          testID="open-statistics"
+          style={styles.pill}
+          onPress={home.openStatistics}
+        />
+      </Row>
+    </View>
+  );
+}

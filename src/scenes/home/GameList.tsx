@@ -1,0 +1,86 @@
+import {Button} from 'components/Button';
+import {Icon} from 'components/Icon';
+import {Panel} from 'components/Panel';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {palette} from 'configuration/palette';
+import type {GameCard} from 'core/game/card';
+import {GameCardRow} from 'features/gameCard';
+import {homeText} from 'i18n/en/home';
+import type {ReactElement, ReactNode} from 'react';
+import {FlatList, View} from 'react-native';
+import {useWindowFit} from 'theme/useWindowFit';
+import {styles} from './styles';
+import type {HomeModel} from './viewModel';
+
+/** About the height of a card, to draw no more at first than the window shows. */
+const CARD_HEIGHT = 130;
+
+function NoGames(): ReactElement {
+  return (
+    <Panel style={styles.empty}>
+      <Icon name="basketball" size={48} colour={palette.accent} />
+      <Text variant="heading">{homeText.noGames}</Text>
+      <Text variant="small" colour="muted" style={styles.centred}>
+        {homeText.noGamesHint}
+      </Text>
+    </Panel>
+  );
+}
+
+interface Props {
+  home: HomeModel;
+  /** Scrolls with the list, above it. */
+  children?: ReactNode;
+}
+
+export function GameList({home, children}: Props): ReactElement {
+  const {gutter, height} = useWindowFit();
+  const row = ({item: card}: {item: GameCard}): ReactElement => (
+    <GameCardRow card={card} onPress={() => home.open(card)}>
+      {card.status === 'live' && (
+        <Button
+          iconOnly
+          icon="flag-checkered"
+          label={homeText.finish}
+          testID="finish-live-game"
+          onPress={() => home.ask({kind: 'finish', card})}
+        />
+      )}
+      <Button
+        iconOnly
+        icon="trash-can-outline"
+        label={homeText.deleteLabel(card.homeName, card.awayName)}
+        testID="delete-game"
+        onPress={() => home.ask({kind: 'delete', card})}
+      />
+    </GameCardRow>
+  );
+  return (
+    <FlatList
+      data={home.cards}
+      renderItem={row}
+      initialNumToRender={Math.ceil(height / CARD_HEIGHT)}
+      onEndReached={home.loadMore}
+      contentContainerStyle={[styles.scrolled, {paddingHorizontal: gutter}]}
+      ListEmptyComponent={home.empty ? NoGames : null}
+      ListHeaderComponent={
+        <View style={styles.stack}>
+          {children}
+          <Row wrap style={styles.listHeading}>
+            <Text variant="heading" role="heading">
+              {homeText.games}
+            </Text>
+            {home.badge !== null && (
+              <View style={styles.badge}>
+                <Text variant="small" colour="muted" testID="free-games">
+                  {home.badge}
+                </Text>
+              </View>
+            )}
+          </Row>
+        </View>
+      }
+    />
+  );
+}

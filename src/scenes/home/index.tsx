@@ -1,0 +1,76 @@
+import {Button} from 'components/Button';
+import {Dialog} from 'components/Dialog';
+import {Row} from 'components/Row';
+import {Page} from 'components/Screen/Page';
+import {Text} from 'components/Text';
+import {commonText} from 'i18n/en/common';
+import {homeText} from 'i18n/en/home';
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useWindowFit} from 'theme/useWindowFit';
+import {Entries} from './Entries';
+import {GameList} from './GameList';
+import {styles} from './styles';
+import {useHome, type Question} from './viewModel';
+
+function wording({kind, card}: Question): {
+  title: string;
+  message: string;
+  confirmLabel: string;
+} {
+  return kind === 'delete'
+    ? {
+        title: homeText.deleteTitle,
+        message: homeText.deleteBody(card.homeName, card.awayName),
+        confirmLabel: commonText.delete,
+      }
+    : {
+        title: homeText.finishTitle,
+        message: homeText.finishBody,
+        confirmLabel: homeText.finish,
+      };
+}
+
+export function HomeScene(): ReactElement {
+  const home = useHome();
+  const {gutter, size} = useWindowFit();
+  const margins = {paddingHorizontal: gutter};
+  return (
+    <Page>
+      <Row style={[styles.top, margins]}>
+        <Text variant="title" role="heading" style={styles.name}>
+          {commonText.appName}
+        </Text>
+        <Button
+          iconOnly
+          icon="cog"
+          label={homeText.settings}
+          testID="open-settings"
+          style={styles.pill}
+          onPress={home.openSettings}
+        />
+      </Row>
+      {size === 'phone' ? (
+        <GameList home={home}>
+          <Entries home={home} />
+        </GameList>
+      ) : (
+        <View style={styles.columns}>
+          <ScrollView
+            style={styles.side}
+            contentContainerStyle={[styles.scrolled, margins]}>
+            <Entries home={home} />
+          </ScrollView>
+          <GameList home={home} />
+        </View>
+      )}
+      {home.question && (
+        <Dialog
+          {...wording(home.question)}
+          onConfirm={home.confirm}
+          onCancel={() => home.ask(null)}
+        />
+      )}
+    </Page>
+  );
+}

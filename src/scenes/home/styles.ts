@@ -1,0 +1,34 @@
+import {palette} from 'configuration/palette';
+import {StyleSheet} from 'react-native';
+import {HEADER_HEIGHT, opacity, radius, space} from 'theme/tokens';
+
+export const styles = StyleSheet.create({
+  top: {minHeight: HEADER_HEIGHT},
+  name: {flex: 1},
+  pill: {borderRadius: radius.pill},
+  columns: {flex: 1, flexDirection: 'row'},
+  side: {flexGrow: 0, flexShrink: 0, width: '42%'},
+  stack: {gap: space.md},
+  scrolled: {gap: space.md, paddingVertical: space.md},
+  hero: {
+    minHeight: 96,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.xl,
+    borderWidth: 2,
+    borderColor: palette.heroRim,
+    backgroundColor: palette.heroDark,
+    boxShadow: `0 0 24px ${palette.glow}`,
+  },
+  heroLabel: {textAlign: 'center', padding: space.md},
+  pressed: {opacity: opacity.pressed},
+  listHeading: {justifyContent: 'space-between', marginTop: space.xs},
+  badge: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: palette.tile,
+  },
+  empty: {alignItems: 'center', gap: space.xs, paddingVertical: space.xl},
+  centred: {textAlign: 'center'},
+});

@@ -1,0 +1,59 @@
+import {DarkTheme, NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {ErrorBoundary} from 'components/ErrorBoundary';
+import {ToastSlot} from 'components/Toast';
+import {palette} from 'configuration/palette';
+import {useAppStore} from 'data/redux/hooks';
+import type {Routes} from 'features/navigation/routes';
+import {commonText} from 'i18n/en/common';
+import type {ReactElement} from 'react';
+import {HEADER_HEIGHT, space} from 'theme/tokens';
+import {useWindowFit} from 'theme/useWindowFit';
+import {HomeScene} from './home';
+import {SetupScene} from './setup';
+
+const Stack = createNativeStackNavigator<Routes>();
+const theme = {
+  ...DarkTheme,
+  colors: {...DarkTheme.colors, background: palette.page},
+};
+const documentTitle = {formatter: () => commonText.appName};
+const inGame = {routes: [{name: 'Home'}, {name: 'Game'}]};
+/** The room that a header's controls take at each of its ends. */
+const HEADER_END = 64;
+
+function guarded({children}: {children: ReactElement}): ReactElement {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}
+
+/** Toasts take the place of a page's title, where they cover no control. */
+function TitleToast(): ReactElement {
+  const {insets, gutter} = useWindowFit();
+  const place = {
+    top: insets.top + space.md,
+    left: insets.left + gutter + HEADER_END,
+    right: insets.right + gutter + HEADER_END,
+    height: HEADER_HEIGHT,
+  };
+  return <ToastSlot style={place} />;
+}
+
+export function Scenes(): ReactElement {
+  const gameIsLive = useAppStore().getState().live.game !== null;
+  return (
+    <>
+      <NavigationContainer
+        theme={theme}
+        documentTitle={documentTitle}
+        initialState={gameIsLive ? inGame : undefined}>
+        <Stack.Navigator
+          screenOptions={{headerShown: false}}
+          screenLayout={guarded}>
+          <Stack.Screen name="Home" component={HomeScene} />
+          <Stack.Screen name="Setup" component={SetupScene} />
+        </Stack.Navigator>
+      </NavigationContainer>
+      <TitleToast />
+    </>
+  );
+}

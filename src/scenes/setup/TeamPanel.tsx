@@ -1,0 +1,80 @@
+import {Chip} from 'components/Chip';
+import {Choice} from 'components/Choice';
+import {Field} from 'components/Field';
+import {Panel} from 'components/Panel';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {palette} from 'configuration/palette';
+import {TEAM_COLOURS, type Team} from 'core/game/model';
+import {commonText} from 'i18n/en/common';
+import {setupText} from 'i18n/en/setup';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {styles} from './styles';
+import type {TeamForm} from './viewModel';
+
+interface Props {
+  team: Team;
+  form: TeamForm;
+}
+
+export function TeamPanel({team, form}: Props): ReactElement {
+  const title = setupText.team[team];
+  return (
+    <Panel title={title}>
+      <Field
+        label={setupText.name}
+        aria-label={`${title}: ${setupText.name}`}
+        placeholder={commonText.teams[team]}
+        autoCapitalize="words"
+        autoCorrect={false}
+        testID={`${team}-name`}
+        value={form.name}
+        error={form.nameError}
+        errorTestID={`error-${team}-name`}
+        onChangeText={name => form.change({name})}
+      />
+      {form.earlier.length > 0 && (
+        <View style={styles.group}>
+          <Text variant="label" colour="muted">
+            {setupText.earlierTeams}
+          </Text>
+          <Row wrap>
+            {form.earlier.map(({name, load}) => (
+              <Chip
+                key={name}
+                label={name}
+                testID={`${team}-earlier`}
+                onPress={() => load().then(form.change)}
+              />
+            ))}
+          </Row>
+        </View>
+      )}
+      <Field
+        multiline
+        label={setupText.roster}
+        aria-label={`${title}: ${setupText.roster}`}
+        placeholder={setupText.rosterExample}
+        autoCapitalize="words"
+        autoCorrect={false}
+        testID={`${team}-roster`}
+        value={form.roster}
+        hint={form.rosterHint}
+        error={form.rosterError}
+        errorTestID={`error-${team}-roster`}
+        onChangeText={roster => form.change({roster})}
+      />
+      <Choice
+        label={setupText.colour}
+        value={form.colour}
+        options={TEAM_COLOURS.map(value => ({
+          value,
+          label: setupText.colours[value],
+          swatch: palette.team[value],
+        }))}
+        onChange={colour => form.change({colour})}
+      />
+    </Panel>
+  );
+}

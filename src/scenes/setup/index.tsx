@@ -1,0 +1,65 @@
+import {Button} from 'components/Button';
+import {Columns} from 'components/Columns';
+import {DiscardGuard} from 'components/Dialog/DiscardGuard';
+import {Panel} from 'components/Panel';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {Toggle} from 'components/Toggle';
+import {EditionPicker, ProfilePicker} from 'features/rulePickers';
+import {commonText} from 'i18n/en/common';
+import {setupText} from 'i18n/en/setup';
+import type {ReactElement} from 'react';
+import {styles} from './styles';
+import {TeamPanel} from './TeamPanel';
+import {useSetup} from './viewModel';
+
+export function SetupScene(): ReactElement {
+  const setup = useSetup();
+  const footer = (
+    <>
+      <Button grow label={commonText.cancel} onPress={setup.cancel} />
+      <Button
+        tone="accent"
+        icon="whistle"
+        label={setupText.start}
+        testID="start-game"
+        style={styles.start}
+        onPress={setup.start}
+      />
+    </>
+  );
+  return (
+    <Screen title={setupText.title} footer={footer}>
+      <Columns>
+        <TeamPanel team="home" form={setup.home} />
+        <TeamPanel team="away" form={setup.away} />
+      </Columns>
+      <Panel title={setupText.rules}>
+        <ProfilePicker
+          label={setupText.profile}
+          value={setup.profile.id}
+          onChange={setup.chooseProfile}
+        />
+        <Text variant="small" colour="muted">
+          {setupText.profileSummary(setup.profile)}
+        </Text>
+        <EditionPicker
+          label={setupText.edition}
+          value={setup.edition}
+          onChange={setup.setEdition}
+        />
+        {setup.profile.shotClockFull > 0 ? (
+          <Toggle
+            label={setupText.shotClock(setup.profile)}
+            testID="shot-clock-on"
+            value={setup.shotClockOn}
+            onChange={setup.setShotClockOn}
+          />
+        ) : (
+          <Text colour="muted">{setupText.noShotClock}</Text>
+        )}
+      </Panel>
+      <DiscardGuard dirty={setup.dirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import {StyleSheet} from 'react-native';
+import {space} from 'theme/tokens';
+
+export const styles = StyleSheet.create({
+  group: {gap: space.xs},
+  start: {flexGrow: 2, minHeight: 52},
+});

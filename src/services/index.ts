@@ -1,0 +1,17 @@
+import {alerts} from './alerts';
+import {keepAwake} from './awake';
+import {vibrator} from './haptics';
+import {queued} from './haptics/queue';
+import {lifecycle} from './lifecycle';
+import {storage} from './storage';
+import {time} from './time';
+import type {Services} from './types';
+
+export const services: Services = {
+  time,
+  storage,
+  haptics: queued(vibrator),
+  alerts,
+  lifecycle,
+  keepAwake,
+};

@@ -1,0 +1,4 @@
+import type {GameServices} from './gameServices';
+
+/** All that the phone app asks of its device. */
+export interface Services extends GameServices {}
