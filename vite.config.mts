@@ -54,6 +54,8 @@ export default defineConfig(({mode}) => ({
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
       moduleTypes,
+      // Libraries' 'use client' marks mean nothing in a page with no server.
+      checks: {moduleLevelDirective: false},
       input: fs
         .readdirSync(path.join(project, 'web'))
         .filter(name => name.endsWith('.html'))
