@@ -1,0 +1,123 @@
+import notifee, {
+  AlarmType,
+  AndroidCategory,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AndroidVisibility,
+  AuthorizationStatus,
+  TriggerType,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import type {CueKind} from 'core/game/cues';
+import {alertsText} from 'i18n/en/alerts';
+import {Alert, Platform} from 'react-native';
+import {PATTERNS} from '../haptics/patterns';
+import type {Alerts} from './types';
+
+/** One id, so that a new alert replaces the last. */
+const ALERT_ID = 'clock';
+/** Notifee throws on a time that has passed. */
+const LEAST_NOTICE_MS = 100;
+
+const allowsExactAlarms = (settings: NotificationSettings): boolean =>
+  settings.android.alarm !== AndroidNotificationSetting.DISABLED;
+
+/** Android fixes the vibration of a channel, so each cue has its own. */
+function channelFor(cue: CueKind): Promise<string> {
+  // Notifee wants pairs of a pause and a pulse, all above zero.
+  const steps = [1, ...PATTERNS[cue]];
+  return notifee.createChannel({
+    id: cue,
+    name: alertsText.channels[cue],
+    importance: AndroidImportance.HIGH,
+    visibility: AndroidVisibility.PUBLIC,
+    vibrationPattern: steps.slice(0, steps.length - (steps.length % 2)),
+  });
+}
+
+/** Android 14 grants exact alarms only through a page of its settings. */
+async function offerExactAlarmsOnce(): Promise<void> {
+  // The channel outlives the app's process, so it also records that we have asked.
+  if (await notifee.isChannelCreated('periodEnd')) {
+    return;
+  }
+  await channelFor('periodEnd');
+  const accepted = await new Promise<boolean>(resolve =>
+    Alert.alert(alertsText.exact.title, alertsText.exact.body, [
+      {text: alertsText.exact.decline, onPress: () => resolve(false)},
+      {text: alertsText.exact.accept, onPress: () => resolve(true)},
+    ]),
+  );
+  if (accepted) {
+    await notifee.openAlarmPermissionSettings();
+  }
+}
+
+function firingTime(dueAt: number): number {
+  const time = Math.max(dueAt, Date.now() + LEAST_NOTICE_MS);
+  // iOS cuts the time down to the second, which would sound the alert early.
+  return Platform.OS === 'ios' ? Math.ceil(time / 1000) * 1000 : time;
+}
+
+/** On Android notifee reads its text as HTML, and a team's name may be anything. */
+const asText = (text: string): string =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+
+let lastCall: Promise<void> = Promise.resolve();
+
+/** Keeps calls in order. A game goes on without its alerts, so a failure is only logged. */
+function inTurn(call: () => Promise<void>): Promise<void> {
+  lastCall = lastCall.then(call).catch(console.warn);
+  return lastCall;
+}
+
+export const alerts: Alerts = {
+  askPermission: () =>
+    inTurn(async () => {
+      const settings = await notifee.requestPermission({badge: false});
+      const mayNotify =
+        settings.authorizationStatus === AuthorizationStatus.AUTHORIZED;
+      if (mayNotify && !allowsExactAlarms(settings)) {
+        await offerExactAlarmsOnce();
+      }
+    }),
+
+  schedule({cue, title, body, inMs}) {
+    const dueAt = Date.now() + inMs;
+    return inTurn(async () => {
+      const [channelId, settings] = await Promise.all([
+        channelFor(cue),
+        notifee.getNotificationSettings(),
+      ]);
+      await notifee.createTriggerNotification(
+        {
+          id: ALERT_ID,
+          title: asText(title),
+          body: asText(body),
+          android: {
+            channelId,
+            category: AndroidCategory.ALARM,
+            smallIcon: 'ic_notification',
+            pressAction: {id: 'default'},
+          },
+          // iOS vibrates only for a notification that has a sound.
+          ios: {sound: 'default'},
+        },
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: firingTime(dueAt),
+          alarmManager: {
+            // Without the grant an exact alarm is silently dropped; a late one is better.
+            type: allowsExactAlarms(settings)
+              ? AlarmType.SET_ALARM_CLOCK
+              : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+          },
+        },
+      );
+    });
+  },
+
+  cancel: () => inTurn(() => notifee.cancelNotification(ALERT_ID)),
+};

@@ -1,0 +1,24 @@
+import {triggerPattern, type HapticEvent} from 'react-native-haptic-feedback';
+import type {Vibrator} from './types';
+
+function pulses(pattern: readonly number[]): HapticEvent[] {
+  const events: HapticEvent[] = [];
+  let time = 0;
+  pattern.forEach((duration, index) => {
+    if (index % 2 === 0) {
+      events.push({type: 'continuous', time, duration, intensity: 1});
+    }
+    time += duration;
+  });
+  return events;
+}
+
+export const vibrator: Vibrator = {
+  play(pattern) {
+    triggerPattern(pulses(pattern), {
+      // Android would otherwise stay still in silent mode.
+      ignoreAndroidSystemSettings: true,
+      enableVibrateFallback: true,
+    });
+  },
+};
