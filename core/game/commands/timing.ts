@@ -88,9 +88,12 @@ export const resetShot: Handler<'resetShot'> = (game, {length}, now) => {
   return onAllClocks(logged, now.mono, () => ({shotClockMs}));
 };
 
+export function playOnEndsAt(game: Game): number {
+  return (game.pending.shotExpiredAt ?? -Infinity) + PLAY_ON_MS;
+}
+
 export function canPlayOn(game: Game, now: number): boolean {
-  const {shotExpiredAt} = game.pending;
-  return shotExpiredAt !== null && now - shotExpiredAt <= PLAY_ON_MS;
+  return now < playOnEndsAt(game);
 }
 
 export const playOn: Handler<'playOn'> = (game, {length}, now) => {

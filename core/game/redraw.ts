@@ -1,0 +1,28 @@
+import {readClocks} from './clocks';
+import {shownSeconds} from './clockText';
+import {playOnEndsAt} from './commands/timing';
+import type {Game} from './model';
+
+/** Time until a value that is rounded up to `step` next drops. */
+const untilStep = (ms: number, step: number): number => ms % step || step;
+
+/** How long everything on the board will read the same; Infinity while nothing counts. */
+export function msUntilRedraw(game: Game, now: number): number {
+  const waits: number[] = [];
+  const {gameMs, shotMs} = readClocks(game, now);
+  if (game.clockRunning) {
+    const seconds = shownSeconds(gameMs);
+    waits.push(
+      seconds >= 60 ? gameMs - (seconds * 1000 - 100) : untilStep(gameMs, 100),
+    );
+    if (shotMs !== null && !game.shotHeld) {
+      waits.push(untilStep(shotMs, shotMs > 5000 ? 1000 : 100));
+    }
+  }
+  const {countdown} = game.pending;
+  if (countdown) {
+    waits.push(untilStep(countdown.endsAt - now, 1000));
+  }
+  waits.push(playOnEndsAt(game) - now);
+  return Math.min(...waits.filter(wait => wait > 0));
+}
