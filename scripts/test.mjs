@@ -9,6 +9,7 @@ const checks = [
   'npm run -s test:unit',
   'npm run -s build:web -- --logLevel warn',
   'npm run -s test:browser',
+  'npm run -s check:bundles',
 ];
 
 for (const check of checks) {

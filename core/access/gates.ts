@@ -1,10 +1,26 @@
-export const FREE_GAMES = 3;
+import * as z from 'zod';
 
+export const limitSchema = z.object({version: z.int(), games: z.int().min(0)});
+export type FreeLimit = z.infer<typeof limitSchema>;
+
+export const FREE_GAMES = 3;
+/** A release that changes either field grandfathers the games that users have by then. */
+export const FREE_LIMIT: FreeLimit = {version: 1, games: FREE_GAMES};
+
+/** `upgrade` is the paid tier asked for by name, as in Settings. */
 export type Feature =
-  'newGame' | 'report' | 'statistics' | 'fullBank' | 'watch' | 'sync';
+  | 'newGame'
+  | 'report'
+  | 'statistics'
+  | 'fullBank'
+  | 'watch'
+  | 'sync'
+  | 'upgrade';
 
 export interface Standing {
   paid: boolean;
+  limit: FreeLimit;
+  /** Since `limit` came into force. */
   gamesStarted: number;
   gameIsLive: boolean;
 }
@@ -13,11 +29,11 @@ export interface Standing {
 export type Verdict = 'allow' | 'paywall' | 'toast';
 
 export function decide(feature: Feature, standing: Standing): Verdict {
-  const {paid, gamesStarted, gameIsLive} = standing;
+  const {paid, limit, gamesStarted, gameIsLive} = standing;
   if (feature === 'newGame' && gameIsLive) {
     return 'toast';
   }
-  if (paid || (feature === 'newGame' && gamesStarted < FREE_GAMES)) {
+  if (paid || (feature === 'newGame' && gamesStarted < limit.games)) {
     return 'allow';
   }
   return gameIsLive ? 'toast' : 'paywall';

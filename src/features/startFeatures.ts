@@ -1,9 +1,10 @@
 import type {AppStore} from 'data/redux/store';
+import {startPurchases} from './purchase/startPurchases';
 
 type Starter = (store: AppStore) => void;
 
 /** Work that runs beside the screens for as long as the app does. */
-const STARTERS: Starter[] = [];
+const STARTERS: Starter[] = [startPurchases];
 
 export function startFeatures(store: AppStore): void {
   STARTERS.forEach(start => start(store));

@@ -10,6 +10,7 @@ import type {ReactElement} from 'react';
 import {HEADER_HEIGHT, space} from 'theme/tokens';
 import {useWindowFit} from 'theme/useWindowFit';
 import {HomeScene} from './home';
+import {PaywallScene} from './paywall';
 import {SetupScene} from './setup';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -51,6 +52,7 @@ export function Scenes(): ReactElement {
           screenLayout={guarded}>
           <Stack.Screen name="Home" component={HomeScene} />
           <Stack.Screen name="Setup" component={SetupScene} />
+          <Stack.Screen name="Paywall" component={PaywallScene} />
         </Stack.Navigator>
       </NavigationContainer>
       <TitleToast />

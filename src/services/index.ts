@@ -1,5 +1,6 @@
 import {alerts} from './alerts';
 import {keepAwake} from './awake';
+import {billing} from './billing';
 import {vibrator} from './haptics';
 import {queued} from './haptics/queue';
 import {lifecycle} from './lifecycle';
@@ -14,4 +15,5 @@ export const services: Services = {
   alerts,
   lifecycle,
   keepAwake,
+  billing,
 };

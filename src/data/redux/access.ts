@@ -1,26 +1,77 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  entitlementSchema,
+  UNPAID,
+  type Entitlement,
+  type Receipt,
+} from 'core/access/entitlement';
+import {
+  decide,
+  FREE_LIMIT,
+  limitSchema,
+  type Feature,
+  type FreeLimit,
+  type Verdict,
+} from 'core/access/gates';
 import * as z from 'zod';
-import {gameStarted} from './live/slice';
+import {gameStarted, type LiveState} from './live/slice';
 
-export const accessSchema = z.object({
-  paid: z.boolean(),
+export const accessSchema = entitlementSchema.extend({
+  limit: limitSchema,
+  /** Written in the same transaction as the game that it counts. */
   gamesStarted: z.int().min(0),
+  /** Games from before `limit` that have yet to get their mark. */
+  toGrandfather: z.array(z.string()),
 });
 export type AccessState = z.infer<typeof accessSchema>;
 
-const initialState: AccessState = {paid: false, gamesStarted: 0};
+const initialState: AccessState = {
+  ...UNPAID,
+  limit: FREE_LIMIT,
+  gamesStarted: 0,
+  toGrandfather: [],
+};
 
 export const accessSlice = createSlice({
   name: 'access',
   initialState,
-  reducers: {},
+  reducers: {
+    entitlementChanged(state, {payload}: PayloadAction<Entitlement>) {
+      Object.assign(state, payload);
+    },
+    limitChanged(
+      state,
+      {payload}: PayloadAction<{limit: FreeLimit; gameIds: string[]}>,
+    ) {
+      state.limit = payload.limit;
+      state.gamesStarted = 0;
+      state.toGrandfather = payload.gameIds;
+    },
+    grandfatheringEnded(state, {payload}: PayloadAction<{unread: string[]}>) {
+      state.toGrandfather = payload.unread;
+    },
+  },
   extraReducers: builder =>
     builder.addCase(gameStarted, state => {
       state.gamesStarted += 1;
     }),
 });
 
-export const selectIsPaid = (state: {access: AccessState}): boolean =>
-  state.access.paid;
-export const selectFreeGamesUsed = (state: {access: AccessState}): number =>
-  state.access.gamesStarted;
+export const {entitlementChanged, limitChanged, grandfatheringEnded} =
+  accessSlice.actions;
+
+type WithAccess = {access: AccessState};
+
+export const selectIsPaid = ({access}: WithAccess): boolean => access.paid;
+
+/** The store's proof of the purchase, which the sync server checks. Null while unpaid. */
+export const selectReceipt = ({access}: WithAccess): Receipt | null =>
+  access.receipt;
+
+export const selectFreeGamesUsed = ({access}: WithAccess): number =>
+  Math.min(access.gamesStarted, access.limit.games);
+
+export const selectVerdict = (
+  {access, live}: WithAccess & {live: LiveState},
+  feature: Feature,
+): Verdict => decide(feature, {...access, gameIsLive: live.game !== null});

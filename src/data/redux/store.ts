@@ -13,6 +13,7 @@ import {boardSlice} from './board';
 import {gameReducers} from './gameStore';
 import {persisted} from './persisted';
 import {profilesSchema, profilesSlice} from './profiles';
+import {purchaseSlice} from './purchase/slice';
 import {settingsSchema, settingsSlice} from './settings';
 
 const rootReducer = (vault: Vault) =>
@@ -20,6 +21,7 @@ const rootReducer = (vault: Vault) =>
     ...gameReducers(vault),
     board: boardSlice.reducer,
     access: persisted(vault, accessSlice, accessSchema),
+    purchase: purchaseSlice.reducer,
     profiles: persisted(vault, profilesSlice, profilesSchema),
     settings: persisted(vault, settingsSlice, settingsSchema),
   });

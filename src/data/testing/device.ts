@@ -1,4 +1,5 @@
 import {TIP_OFF} from 'core/game/testing/table';
+import {createLocalBilling} from 'services/billing/local';
 import type {KeyValueStore} from 'services/storage/types';
 import {launch} from '../redux/launch';
 import {createAppStore} from '../redux/store';
@@ -51,6 +52,7 @@ export class Device {
         },
       },
       keepAwake: (on: boolean) => (this.awake = on),
+      billing: createLocalBilling(),
       ...overrides,
     };
   }

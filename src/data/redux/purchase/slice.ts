@@ -1,0 +1,29 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {BillingFailure} from 'services/billing/types';
+
+export type StoreRequest = 'purchase' | 'restore';
+/** Why the last request left the user unpaid. */
+export type Setback = BillingFailure | 'nothingToRestore';
+
+/** What is going on with the store. None of it is stored. */
+export interface PurchaseState {
+  request: StoreRequest | null;
+  setback: Setback | null;
+}
+
+const initialState: PurchaseState = {request: null, setback: null};
+
+export const purchaseSlice = createSlice({
+  name: 'purchase',
+  initialState,
+  reducers: {
+    requestChanged(state, {payload}: PayloadAction<StoreRequest | null>) {
+      state.request = payload;
+    },
+    setbackChanged(state, {payload}: PayloadAction<Setback | null>) {
+      state.setback = payload;
+    },
+  },
+});
+
+export const {requestChanged, setbackChanged} = purchaseSlice.actions;

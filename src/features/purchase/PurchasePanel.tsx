@@ -1,0 +1,41 @@
+import {Button} from 'components/Button';
+import {Panel} from 'components/Panel';
+import {Text} from 'components/Text';
+import {selectFreeGamesUsed} from 'data/redux/access';
+import {useAppSelector} from 'data/redux/hooks';
+import {useGate} from 'features/access';
+import {purchaseText} from 'i18n/en/purchase';
+import type {ReactElement} from 'react';
+import {PreviewNote, RestoreButton, SetbackNotice} from './StoreParts';
+import {useStoreRequests} from './useStoreRequests';
+
+/** Purchase and restore, for Settings. */
+export function PurchasePanel(): ReactElement {
+  const store = useStoreRequests();
+  const gate = useGate();
+  const gamesUsed = useAppSelector(selectFreeGamesUsed);
+  return (
+    <Panel title={purchaseText.title}>
+      {store.paid ? (
+        <Text colour="good" role="status" testID="unlocked">
+          {purchaseText.panel.unlocked}
+        </Text>
+      ) : (
+        <>
+          <Text>{purchaseText.panel.used(gamesUsed)}</Text>
+          <Button
+            testID="open-paywall"
+            tone="accent"
+            icon="lock-open-variant"
+            label={purchaseText.panel.open}
+            disabled={store.waitingFor !== null}
+            onPress={() => gate('upgrade', () => {})}
+          />
+          <RestoreButton store={store} testID="restore-purchase" />
+          <SetbackNotice store={store} testID="restore-message" />
+        </>
+      )}
+      <PreviewNote />
+    </Panel>
+  );
+}

@@ -1,0 +1,82 @@
+import {Button} from 'components/Button';
+import {Icon} from 'components/Icon';
+import {Notice} from 'components/Notice';
+import {Panel} from 'components/Panel';
+import {Row} from 'components/Row';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import type {SceneProps} from 'features/navigation/routes';
+import {
+  PreviewNote,
+  RestoreButton,
+  SetbackNotice,
+} from 'features/purchase/StoreParts';
+import {purchaseText} from 'i18n/en/purchase';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {useWindowFit} from 'theme/useWindowFit';
+import {styles} from './styles';
+import {useOffer} from './viewModel';
+
+export function PaywallScene({route}: SceneProps<'Paywall'>): ReactElement {
+  const {reason} = route.params;
+  const {store, benefits, buyLabel, priceFailed} = useOffer();
+  const {landscape} = useWindowFit();
+  const half = [styles.stack, landscape && styles.half];
+
+  return (
+    <Screen title={purchaseText.title} testID="paywall">
+      <Panel style={[styles.card, landscape && styles.wideCard]}>
+        <View style={styles.disc} />
+        <View style={half}>
+          <View>
+            <Text variant="display" role="heading">
+              {purchaseText.headline}
+            </Text>
+            <Text variant="small">{purchaseText.terms}</Text>
+          </View>
+          <View role="list" style={styles.benefits}>
+            {benefits.map(benefit => (
+              <Row key={benefit} role="listitem">
+                <View style={styles.tick}>
+                  <Icon name="check-bold" size={14} />
+                </View>
+                <Text
+                  variant="small"
+                  colour={benefit === reason ? 'gold' : 'normal'}
+                  style={styles.benefit}>
+                  {purchaseText.benefits[benefit]}
+                </Text>
+              </Row>
+            ))}
+          </View>
+        </View>
+        <View style={half}>
+          {store.setback ? (
+            <SetbackNotice store={store} testID="billing-message" />
+          ) : (
+            <Notice
+              testID="paywall-reason"
+              message={purchaseText.reasons[reason]}
+            />
+          )}
+          <Button
+            testID="purchase"
+            tone="accent"
+            label={buyLabel}
+            disabled={store.waitingFor !== null}
+            onPress={() => store.request('purchase')}
+            style={styles.buy}
+          />
+          <RestoreButton store={store} testID="restore" />
+          {priceFailed && (
+            <Text variant="small" colour="muted">
+              {purchaseText.noPrice}
+            </Text>
+          )}
+          <PreviewNote />
+        </View>
+      </Panel>
+    </Screen>
+  );
+}

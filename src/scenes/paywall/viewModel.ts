@@ -1,0 +1,56 @@
+import type {Feature} from 'core/access/gates';
+import {useServices} from 'data/redux/hooks';
+import {resumeInterrupted} from 'features/access';
+import {useAppNavigation} from 'features/navigation/routes';
+import {
+  useStoreRequests,
+  type StoreRequests,
+} from 'features/purchase/useStoreRequests';
+import {purchaseText} from 'i18n/en/purchase';
+import {useEffect, useState} from 'react';
+
+type Benefit = Exclude<Feature, 'upgrade'>;
+
+interface Offer {
+  store: StoreRequests;
+  benefits: Benefit[];
+  buyLabel: string;
+  priceFailed: boolean;
+}
+
+export function useOffer(): Offer {
+  const navigation = useAppNavigation();
+  const {billing} = useServices();
+  const store = useStoreRequests();
+  const {paid, waitingFor} = store;
+  // Null once the store has failed to give it.
+  const [price, setPrice] = useState<string | null>();
+
+  useEffect(() => {
+    if (!price && !waitingFor) {
+      billing.price().then(setPrice, () => setPrice(null));
+    }
+  }, [billing, price, waitingFor]);
+
+  useEffect(() => {
+    if (paid) {
+      navigation.goBack();
+      resumeInterrupted();
+    }
+  }, [navigation, paid]);
+
+  const benefits: Benefit[] = ['newGame', 'report', 'statistics', 'fullBank'];
+  // A Wear OS watch cannot reach an iPhone.
+  if (billing.store !== 'apple') {
+    benefits.push('watch');
+  }
+  benefits.push('sync');
+
+  const offer = price ? purchaseText.buyFor(price) : purchaseText.buy;
+  return {
+    store,
+    benefits,
+    buyLabel: waitingFor === 'purchase' ? purchaseText.waiting : offer,
+    priceFailed: price === null,
+  };
+}
