@@ -11,6 +11,7 @@ import {HEADER_HEIGHT, space} from 'theme/tokens';
 import {useWindowFit} from 'theme/useWindowFit';
 import {HomeScene} from './home';
 import {PaywallScene} from './paywall';
+import {SettingsScene} from './settings';
 import {SetupScene} from './setup';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -52,6 +53,7 @@ export function Scenes(): ReactElement {
           screenLayout={guarded}>
           <Stack.Screen name="Home" component={HomeScene} />
           <Stack.Screen name="Setup" component={SetupScene} />
+          <Stack.Screen name="Settings" component={SettingsScene} />
           <Stack.Screen name="Paywall" component={PaywallScene} />
         </Stack.Navigator>
       </NavigationContainer>

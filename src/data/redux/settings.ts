@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {EDITIONS, LATEST_EDITION} from 'core/rules/editions';
 import {FEDERATION} from 'core/rules/presets';
 import * as z from 'zod';
+import {profileDeleted} from './profiles';
 
 export const settingsSchema = z.object({
   defaultProfileId: z.string(),
@@ -23,6 +24,12 @@ export const settingsSlice = createSlice({
       ...payload,
     }),
   },
+  extraReducers: builder =>
+    builder.addCase(profileDeleted, (state, {payload}) => {
+      if (state.defaultProfileId === payload.id) {
+        state.defaultProfileId = FEDERATION.id;
+      }
+    }),
 });
 
 export const {settingsChanged} = settingsSlice.actions;

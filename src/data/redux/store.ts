@@ -15,6 +15,7 @@ import {persisted} from './persisted';
 import {profilesSchema, profilesSlice} from './profiles';
 import {purchaseSlice} from './purchase/slice';
 import {settingsSchema, settingsSlice} from './settings';
+import {signatureSlice, signatureStateSchema} from './signature';
 
 const rootReducer = (vault: Vault) =>
   combineReducers({
@@ -24,6 +25,7 @@ const rootReducer = (vault: Vault) =>
     purchase: purchaseSlice.reducer,
     profiles: persisted(vault, profilesSlice, profilesSchema),
     settings: persisted(vault, settingsSlice, settingsSchema),
+    signature: persisted(vault, signatureSlice, signatureStateSchema),
   });
 
 export type RootState = ReturnType<ReturnType<typeof rootReducer>>;

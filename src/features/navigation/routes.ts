@@ -14,6 +14,9 @@ export type Routes = {
 
   Statistics: undefined;
   Settings: undefined;
+  Profiles: undefined;
+  /** Edits the profile with that id, or a copy of it. */
+  ProfileEditor: {profileId: string; copy: boolean};
 
   Study: undefined;
 };

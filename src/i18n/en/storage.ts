@@ -6,6 +6,7 @@ const PARTS: Record<string, string> = {
   card: 'Part of the list of games',
   profiles: 'The list of rule profiles',
   settings: 'The record of your settings',
+  signature: 'Your signature',
 };
 
 const FATES: Record<ProblemKind, string> = {

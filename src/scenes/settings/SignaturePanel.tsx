@@ -1,0 +1,70 @@
+import {Button} from 'components/Button';
+import {Dialog} from 'components/Dialog';
+import {DiscardGuard} from 'components/Dialog/DiscardGuard';
+import {Panel} from 'components/Panel';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {commonText} from 'i18n/en/common';
+import {settingsText} from 'i18n/en/settings';
+import {useState, type ReactElement} from 'react';
+import {SignaturePad} from './SignaturePad';
+import {useSignature} from './useSignature';
+
+export function SignaturePanel(): ReactElement {
+  const {path, state, problem, draw, save, remove} = useSignature();
+  const [deleting, setDeleting] = useState(false);
+  const text = settingsText.signature;
+  const calm = state === 'saved' ? 'good' : 'muted';
+  return (
+    <Panel title={text.title}>
+      <SignaturePad path={path} onDraw={draw} />
+      <Row wrap>
+        {state === 'cleared' ? (
+          <Button
+            grow
+            icon="trash-can-outline"
+            label={commonText.delete}
+            testID="delete-signature"
+            onPress={() => setDeleting(true)}
+          />
+        ) : (
+          <Button
+            grow
+            icon="eraser"
+            label={text.clear}
+            testID="clear-signature"
+            onPress={() => draw('')}
+          />
+        )}
+        <Button
+          grow
+          tone="accent"
+          icon="check"
+          label={commonText.save}
+          testID="save-signature"
+          onPress={save}
+        />
+      </Row>
+      <Text
+        variant="small"
+        role="status"
+        testID="signature-state"
+        colour={problem ? 'error' : calm}>
+        {text[problem ?? state]}
+      </Text>
+      {deleting && (
+        <Dialog
+          title={text.deleteTitle}
+          message={text.deleteBody}
+          confirmLabel={commonText.delete}
+          onCancel={() => setDeleting(false)}
+          onConfirm={() => {
+            setDeleting(false);
+            remove();
+          }}
+        />
+      )}
+      <DiscardGuard dirty={state === 'unsaved'} />
+    </Panel>
+  );
+}

@@ -1,0 +1,61 @@
+import {Button} from 'components/Button';
+import {Columns} from 'components/Columns';
+import {Panel} from 'components/Panel';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {EditionPicker, ProfilePicker} from 'features/rulePickers';
+import {StorageNotices} from 'features/storageNotices';
+import {disclaimerText} from 'i18n/en/disclaimer';
+import {settingsText} from 'i18n/en/settings';
+import type {ReactElement} from 'react';
+import {HapticsPanel} from './HapticsPanel';
+import {SignaturePanel} from './SignaturePanel';
+import {useSettings} from './viewModel';
+
+export function SettingsScene(): ReactElement {
+  const settings = useSettings();
+  const {defaults, about} = settingsText;
+  return (
+    <Screen title={settingsText.title}>
+      <StorageNotices />
+      <Columns>
+        <>
+          <SignaturePanel />
+          <Panel title={defaults.title}>
+            <ProfilePicker
+              label={defaults.profile}
+              value={settings.defaultProfileId}
+              onChange={defaultProfileId => settings.change({defaultProfileId})}
+            />
+            <EditionPicker
+              label={defaults.edition}
+              value={settings.defaultEdition}
+              onChange={defaultEdition => settings.change({defaultEdition})}
+            />
+            <Button
+              icon="tune-variant"
+              label={defaults.profiles}
+              testID="open-profiles"
+              onPress={settings.openProfiles}
+            />
+          </Panel>
+          <HapticsPanel onPlay={settings.playPattern} />
+        </>
+        <>
+          <Panel title={about.dataTitle}>
+            <Text variant="small" testID="data-notice">
+              {about.data}
+            </Text>
+          </Panel>
+          <Panel title={about.title} testID="disclaimer">
+            {Object.values(disclaimerText).map(paragraph => (
+              <Text key={paragraph} variant="small">
+                {paragraph}
+              </Text>
+            ))}
+          </Panel>
+        </>
+      </Columns>
+    </Screen>
+  );
+}
