@@ -42,7 +42,7 @@ export const purchaseText = {
     notAllowed:
       'Purchases are not allowed here. Check your store account and this device’s restrictions.',
     failed:
-      'The purchase failed. Try again, or tap Restore purchase if you were charged.',
+      'The store reported an error. Try again, or tap Restore purchase if you were charged.',
     nothingToRestore:
       'No purchase was found. Check that you are signed in to the store with the account that bought it.',
   },

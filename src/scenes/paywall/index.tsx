@@ -18,16 +18,27 @@ import {useWindowFit} from 'theme/useWindowFit';
 import {styles} from './styles';
 import {useOffer} from './viewModel';
 
+const ROOMY_HEIGHT = 740;
+
 export function PaywallScene({route}: SceneProps<'Paywall'>): ReactElement {
   const {reason} = route.params;
   const {store, benefits, buyLabel, priceFailed} = useOffer();
-  const {landscape} = useWindowFit();
-  const half = [styles.stack, landscape && styles.half];
+  const {landscape, height} = useWindowFit();
+  const roomy = height >= ROOMY_HEIGHT;
+  const sideBySide = landscape && !roomy;
+  const half = [styles.stack, roomy && styles.roomy, sideBySide && styles.half];
 
   return (
     <Screen title={purchaseText.title} testID="paywall">
-      <Panel style={[styles.card, landscape && styles.wideCard]}>
-        <View style={styles.disc} />
+      <Panel
+        style={[
+          styles.card,
+          roomy && styles.roomyCard,
+          sideBySide && styles.wideCard,
+        ]}>
+        <View
+          style={[styles.disc, sideBySide ? styles.discLeft : styles.discRight]}
+        />
         <View style={half}>
           <View>
             <Text variant="display" role="heading">
@@ -35,14 +46,14 @@ export function PaywallScene({route}: SceneProps<'Paywall'>): ReactElement {
             </Text>
             <Text variant="small">{purchaseText.terms}</Text>
           </View>
-          <View role="list" style={styles.benefits}>
+          <View role="list" style={roomy ? styles.stack : styles.benefits}>
             {benefits.map(benefit => (
               <Row key={benefit} role="listitem">
                 <View style={styles.tick}>
                   <Icon name="check-bold" size={14} />
                 </View>
                 <Text
-                  variant="small"
+                  variant={roomy ? 'body' : 'small'}
                   colour={benefit === reason ? 'gold' : 'normal'}
                   style={styles.benefit}>
                   {purchaseText.benefits[benefit]}
