@@ -3,6 +3,7 @@ import {Columns} from 'components/Columns';
 import {Panel} from 'components/Panel';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
+import {PurchasePanel} from 'features/purchase/PurchasePanel';
 import {EditionPicker, ProfilePicker} from 'features/rulePickers';
 import {StorageNotices} from 'features/storageNotices';
 import {disclaimerText} from 'i18n/en/disclaimer';
@@ -42,6 +43,7 @@ export function SettingsScene(): ReactElement {
           <HapticsPanel onPlay={settings.playPattern} />
         </>
         <>
+          <PurchasePanel />
           <Panel title={about.dataTitle}>
             <Text variant="small" testID="data-notice">
               {about.data}
