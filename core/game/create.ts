@@ -28,6 +28,8 @@ export function createGame(id: string, setup: GameSetup, now: Moment): Game {
     createdAt: new Date(now.wall).toISOString(),
     finishedAt: null,
     updatedAt: now.wall,
+    detailsUpdatedAt: 0,
+    resultUpdatedAt: 0,
     status: 'live',
     profileSnapshot: profile,
     homeName: tidyName(home.name),

@@ -164,7 +164,12 @@ export const gameSchema = clocksSchema.extend({
   id,
   createdAt: z.iso.datetime(),
   finishedAt: z.iso.datetime().nullable(),
+  /** Rises with every change to the game, its players or its entries. */
   updatedAt: whole,
+  /** When the competition, venue or referee last changed. */
+  detailsUpdatedAt: whole,
+  /** When the game was last finished, which fixes the rest of its own fields. */
+  resultUpdatedAt: whole,
   status: z.enum(['setup', 'live', 'finished']),
   profileSnapshot: profileSchema,
   homeName: name,

@@ -97,7 +97,6 @@ export function play(previous: Game, command: Command, now: Moment): Outcome {
     return {game, cues, refusal: null};
   }
   const after = settle(result, now);
-  // Sync weighs entries and players by their own stamps, and the rest by this one.
   const updatedAt = nextStamp(game.updatedAt, now);
   return {
     game: {...after.game, updatedAt},

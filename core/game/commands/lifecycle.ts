@@ -1,5 +1,6 @@
 import {fitsName, tidyName} from '../../text/names';
 import {MAX_DETAIL_LENGTH} from '../limits';
+import {nextStamp} from '../log';
 import {NOTHING_PENDING, type Game} from '../model';
 import type {Handler} from './types';
 
@@ -13,6 +14,7 @@ export const finish: Handler<'finish'> = (game, {walkover}, now) => ({
   status: 'finished',
   finishedAt: new Date(now.wall).toISOString(),
   walkover: walkover ?? null,
+  resultUpdatedAt: nextStamp(game.resultUpdatedAt, now),
 });
 
 export const reopen: Handler<'reopen'> = game => ({
@@ -27,13 +29,14 @@ export const swapSides: Handler<'swapSides'> = game => ({
   sidesSwapped: !game.sidesSwapped,
 });
 
-export const describe: Handler<'describe'> = (game, command) => {
+export const describe: Handler<'describe'> = (game, command, now) => {
   const details = {
     competition: tidyName(command.competition),
     venue: tidyName(command.venue),
     referee: tidyName(command.referee),
   };
+  const detailsUpdatedAt = nextStamp(game.detailsUpdatedAt, now);
   return Object.values(details).every(text => fitsName(text, MAX_DETAIL_LENGTH))
-    ? {...game, ...details}
+    ? {...game, ...details, detailsUpdatedAt}
     : 'detailTooLong';
 };
