@@ -1,0 +1,201 @@
+import {createMemorySpace, createMemorySyncClient} from 'services/sync/memory';
+import {finalScore} from '../game/standing';
+import {fullGame} from '../game/testing/fullGame';
+import {gameChange} from './change';
+import {rereadUnreadable} from './ledger';
+import {SyncError} from './protocol';
+import {latestStamp} from './stamps';
+import {Device} from './testing/device';
+import {aGame, aProfile, aSignature, addNote} from './testing/records';
+import {PLAYED_AT, playedAt, setPoints, setVenue} from './testing/records';
+
+const YEAR = 365 * 86_400_000;
+let time: number;
+let space;
+let a: Device;
+let b: Device;
+
+const device = (clockError = 0) =>
+  new Device(
+    createMemorySyncClient(space, () => ++time),
+    () => ++time + clockError,
+  );
+
+async function syncInTurn(...devices: Device[]) {
+  for (const each of devices) {
+    await each.sync();
+  }
+}
+
+/** Runs `meanwhile` after the server has taken the next push, before the device hears of it. */
+function duringNextPush(of: Device, meanwhile: () => unknown) {
+  const {push} = of.client;
+  jest.spyOn(of.client, 'push').mockImplementationOnce(async (...args) => {
+    const reply = await push(...args);
+    await meanwhile();
+    return reply;
+  });
+}
+
+const loseReply = () => Promise.reject(new SyncError('unreachable'));
+
+beforeEach(async () => {
+  time = PLAYED_AT + 60_000;
+  space = createMemorySpace();
+  [a, b] = [device().put(aGame()), device()];
+  await syncInTurn(a, b);
+});
+
+test('games, profiles, the signature and deletions all reach the other device', async () => {
+  a.put(aGame('second'), aProfile('juniors'), aSignature('M1 1L2 2'));
+  a.remove('game', 'game');
+  await syncInTurn(a, b);
+  expect(b.records).toEqual(a.records);
+  expect([a.queue, b.queue]).toEqual([[], []]);
+});
+
+test('a long history travels in pages, and is not pulled back by its sender', async () => {
+  for (let at = 0; at < 14; at++) {
+    a.put(gameChange(playedAt(fullGame(`long-${at}`))));
+  }
+  const [push, pull] = [
+    jest.spyOn(a.client, 'push'),
+    jest.spyOn(a.client, 'pull'),
+  ];
+  await syncInTurn(a, a, b);
+  expect(push.mock.calls.length).toBeGreaterThan(1);
+  expect((await pull.mock.results.at(-1).value).changes).toEqual([]);
+  expect(b.records.size).toBe(15);
+});
+
+test('what another device pushed between a pull and a push is not skipped', async () => {
+  const {push} = a.client;
+  jest.spyOn(a.client, 'push').mockImplementationOnce(async (...args) => {
+    await b.put(aProfile('of-b')).sync();
+    return push(...args);
+  });
+  await syncInTurn(a.put(aProfile('of-a')), a);
+  expect(a.records.has('profile/of-b')).toBe(true);
+});
+
+describe("a device's clock is wrong", () => {
+  test('an edit on a slow clock still beats what it replaced', async () => {
+    const slow = device(-YEAR);
+    await slow.sync();
+    await syncInTurn(slow.edit('game', setPoints(slow.game(), 0, 1)), a);
+    expect(finalScore(a.game()).home).toBe(4);
+  });
+
+  test("a fast clock's stamps are capped, so a later edit that never saw them wins", async () => {
+    const fast = device(50 * YEAR);
+    await fast.sync();
+    await fast.edit('game', setVenue('Earlier'), addNote('Kept')).sync();
+    expect(latestStamp(gameChange(fast.game()))).toBeLessThanOrEqual(time);
+    await syncInTurn(a.edit('game', setVenue('Later')), fast);
+    expect(fast.game().venue).toBe('Later');
+    expect(a.game()).toEqual(fast.game());
+  });
+});
+
+test('a deleted record does not return with a device that still had it', async () => {
+  await a.remove('game', 'game').sync();
+  const newcomer = device().put(aGame());
+  await syncInTurn(newcomer, a, b);
+  expect([a.game(), b.game(), newcomer.game()]).toEqual([null, null, null]);
+});
+
+test('half a game never arrives, wherever the exchange is cut off', async () => {
+  a.put(aGame('second'), aGame('third'));
+  await a.sync();
+  for (let steps = 0; steps < 6; steps++) {
+    const fresh = device();
+    let left = steps;
+    await fresh
+      .sync(async () => (left-- > 0 ? undefined : loseReply()))
+      .catch(() => {});
+    fresh.records.forEach((change, key) =>
+      expect(change).toEqual(a.records.get(key)),
+    );
+    await fresh.sync();
+    expect(fresh.records).toEqual(a.records);
+  }
+});
+
+describe('a reply is lost', () => {
+  test('the change stays queued, and repeating it undoes no later edit', async () => {
+    const fast = device(YEAR);
+    await fast.sync();
+    duringNextPush(fast, loseReply);
+    await expect(fast.edit('game', setVenue('First')).sync()).rejects.toThrow();
+    expect(fast.queue).toEqual(['game/game']);
+    await b.sync();
+    await syncInTurn(b.edit('game', setVenue('Second')), fast, b);
+    expect([fast.game().venue, b.game().venue]).toEqual(['Second', 'Second']);
+  });
+
+  test('only the revision that was sent leaves the queue', async () => {
+    duringNextPush(a, () => a.edit('game', setVenue('Second')));
+    await a.edit('game', setVenue('First')).sync();
+    expect(a.queue).toEqual(['game/game']);
+    await syncInTurn(a, b);
+    expect(b.game().venue).toBe('Second');
+  });
+});
+
+describe('one bad record', () => {
+  test('does not jam the queue, and is not sent again until it changes', async () => {
+    await syncInTurn(a.put(aProfile('bad', ''), aProfile('good')), b);
+    expect(b.records.has('profile/good')).toBe(true);
+    expect([...a.refused.keys()]).toEqual(['profile/bad']);
+    const push = jest.spyOn(a.client, 'push');
+    await a.sync();
+    expect(push).not.toHaveBeenCalled();
+    await syncInTurn(a.put(aProfile('bad', 'Mended', time)), b);
+    expect(b.records.has('profile/bad')).toBe(true);
+  });
+
+  test('is held back if it is too large for any push', async () => {
+    await syncInTurn(
+      a.put(aSignature('M1 1'.repeat(600_000)), aProfile('good')),
+      b,
+    );
+    expect([...a.refused.keys()]).toEqual(['signature/signature']);
+    expect(b.records.has('profile/good')).toBe(true);
+  });
+
+  test('is skipped when pulled, and read again by a later version of the app', async () => {
+    await a.edit('game', setVenue('Annex')).put(aProfile('good')).sync();
+    const stored = space.records.get('game/game');
+    const {body} = stored;
+    stored.body = body.replace('"format":1', '"format":2');
+    await b.sync();
+    expect([b.game().venue, b.records.has('profile/good')]).toEqual(['', true]);
+    stored.body = body;
+    b.ledger = rereadUnreadable(b.ledger);
+    await b.sync();
+    expect([b.game().venue, b.ledger.unreadableAfter]).toEqual(['Annex', null]);
+  });
+});
+
+test('a change to a live game is parked, and applied once the game is finished', async () => {
+  const live = b.edit('game', {type: 'reopen'}, addNote('Played on')).game();
+  await syncInTurn(a.edit('game', setVenue('Annex')), b, b, a);
+  expect(b.game()).toBe(live);
+  expect(Object.keys(b.ledger.parked)).toEqual(['game']);
+  expect(a.game().events).toHaveLength(3);
+  await syncInTurn(b.edit('game', {type: 'finish'}), a);
+  expect(b.game().venue).toBe('Annex');
+  expect(a.game()).toEqual(b.game());
+  expect(b.ledger.parked).toEqual({});
+});
+
+test('after the server is restored from a backup, everything is pulled and pushed again', async () => {
+  const backup = {stamp: space.stamp, records: new Map(space.records)};
+  await syncInTurn(a.put(aProfile('after-backup')).remove('game', 'game'), b);
+  Object.assign(space, backup, {history: 'restored'});
+  const newcomer = device().put(aProfile('after-restore'));
+  await syncInTurn(newcomer, b, newcomer);
+  expect(newcomer.game()).toBeNull();
+  expect(newcomer.records.size).toBe(3);
+  expect(b.records).toEqual(newcomer.records);
+});

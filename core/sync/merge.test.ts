@@ -1,0 +1,135 @@
+import fc from 'fast-check';
+import type {Game} from '../game/model';
+import {finalScore} from '../game/standing';
+import {gameChange} from './change';
+import {mergeChanges} from './merge';
+import {aDeletion, aGame, aProfile, addNote, edited} from './testing/records';
+import {PLAYED_AT, setPoints, setVenue, shortGame} from './testing/records';
+
+const game = shortGame();
+const at = (minutes: number) => PLAYED_AT + minutes * 60_000;
+
+/** Also checks that the order of arrival makes no difference. */
+function merged(a: Game, b: Game): Game {
+  const result = mergeChanges(gameChange(a), gameChange(b));
+  expect(mergeChanges(gameChange(b), gameChange(a))).toEqual(result);
+  return result.data as Game;
+}
+
+test('corrections of different entries both stand', () => {
+  const both = merged(
+    edited(game, at(1), setPoints(game, 0, 3)),
+    edited(game, at(2), setPoints(game, 2, 2)),
+  );
+  expect(finalScore(both)).toEqual({home: 6, away: 2});
+});
+
+test('of two corrections of one entry the later stands, and the log has both', () => {
+  const both = merged(
+    edited(game, at(2), setPoints(game, 0, 1)),
+    edited(game, at(1), setPoints(game, 0, 3)),
+  );
+  expect(finalScore(both).home).toBe(4);
+  expect(both.events.filter(({type}) => type === 'correction')).toHaveLength(2);
+});
+
+test('a new venue is not lost to a later correction', () => {
+  const both = merged(
+    edited(game, at(1), setVenue('Town hall')),
+    edited(game, at(2), setPoints(game, 0, 3)),
+  );
+  expect([both.venue, finalScore(both).home]).toEqual(['Town hall', 6]);
+});
+
+test('a reopened game keeps its new ending beside a later correction and venue', () => {
+  const walkover = {kind: 'forfeit', loser: 'home'} as const;
+  const both = merged(
+    edited(
+      game,
+      at(1),
+      {type: 'reopen'},
+      {type: 'endPeriod'},
+      {type: 'nextPeriod'},
+      {type: 'finish', walkover},
+    ),
+    edited(game, at(2), setPoints(game, 0, 3), setVenue('Annex')),
+  );
+  expect(both).toMatchObject({walkover, currentPeriod: 2, venue: 'Annex'});
+  expect(both.events[0].points).toBe(3);
+});
+
+test('entries with the same seq are both kept, and the next comes after them', () => {
+  const both = merged(
+    edited(game, at(1), addNote('One')),
+    edited(game, at(2), addNote('Two')),
+  );
+  const added = edited(both, at(3), addNote('Three')).events.slice(3);
+  expect(added.map(({seq, note}) => `${seq} ${note}`)).toEqual([
+    '4 One',
+    '4 Two',
+    '5 Three',
+  ]);
+});
+
+test('players given the same shirt are both kept, and one can be renumbered', () => {
+  const add = name =>
+    ({type: 'addPlayer', team: 'home', number: '12', name}) as const;
+  const both = merged(
+    edited(game, at(1), add('Ana')),
+    edited(game, at(2), add('Bo')),
+  );
+  const twelves = (of: Game) =>
+    of.players.filter(({number}) => number === '12');
+  expect(twelves(both).map(({name}) => name)).toEqual(['Ana', 'Bo']);
+  const playerId = twelves(both)[1].id;
+  const fixed = edited(both, at(3), {
+    type: 'editPlayer',
+    playerId,
+    number: '13',
+    name: 'Bo',
+  });
+  expect(twelves(merged(both, fixed))).toHaveLength(1);
+});
+
+test('a game that is grandfathered anywhere stays so', () => {
+  const later = edited(game, at(1), setVenue('Annex'));
+  expect(merged({...game, grandfathered: true}, later).grandfathered).toBe(
+    true,
+  );
+});
+
+test('a deletion beats older content, and loses to newer or equally new content', () => {
+  const change = aGame();
+  const deletion = (by: number) =>
+    aDeletion('game', 'game', change.updatedAt + by);
+  expect(mergeChanges(change, deletion(1)).data).toBeNull();
+  expect(mergeChanges(deletion(-1), change)).toBe(change);
+  expect(mergeChanges(deletion(0), change)).toBe(change);
+  expect(mergeChanges(change, deletion(0))).toBe(change);
+});
+
+test('a tie has the same winner on both devices', () => {
+  const [a, b] = [aProfile('p', 'Juniors'), aProfile('p', 'Seniors')];
+  expect(mergeChanges(a, b)).toBe(mergeChanges(b, a));
+});
+
+test('merging games is associative, and repeating it changes nothing', () => {
+  const command = fc.oneof(
+    fc
+      .tuple(fc.nat(2), fc.constantFrom(1, 2, 3))
+      .map(([entry, points]) => setPoints(game, entry, points)),
+    fc.constantFrom('A', 'B').map(setVenue),
+    fc.constantFrom('A', 'B').map(addNote),
+  );
+  const version = fc
+    .tuple(fc.integer({min: -1, max: 1}), fc.array(command, {maxLength: 4}))
+    .map(([minutes, commands]) => edited(game, at(minutes), ...commands));
+  fc.assert(
+    fc.property(version, version, version, (a, b, c) => {
+      const all = gameChange(merged(merged(a, b), c));
+      expect(merged(a, merged(b, c))).toEqual(all.data);
+      expect(mergeChanges(all, gameChange(b))).toBe(all);
+    }),
+    {seed: 8, numRuns: 150},
+  );
+});

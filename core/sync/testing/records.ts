@@ -1,0 +1,93 @@
+import type {Command} from '../../game/commands/types';
+import type {Game} from '../../game/model';
+import {play} from '../../game/play';
+import {Table, TIP_OFF} from '../../game/testing/table';
+import {FEDERATION} from '../../rules/presets';
+import {decodeChange, gameChange, SIGNATURE_ID} from '../change';
+import type {Change, RecordKind} from '../change';
+
+/** Long past on any real clock, so that a real server takes these records. */
+export const PLAYED_AT = Date.UTC(2024, 0, 6, 18);
+
+/** Finished 5-1, with one entry for each of three baskets. */
+export function shortGame(id = 'game', wall = PLAYED_AT): Game {
+  const table = new Table({}, id, '4 5');
+  table.score('home', '4', 2).score('home', '5', 3).score('away', '4', 1);
+  return playedAt(table.do('finish').game, wall);
+}
+
+/** Moves the stamps of a game from `Table`, which tips off on a fixed day. */
+export function playedAt(game: Game, wall = PLAYED_AT): Game {
+  const shift = (_: string, value: unknown) =>
+    typeof value === 'number' && value >= TIP_OFF
+      ? value - game.updatedAt + wall
+      : value;
+  return JSON.parse(JSON.stringify(game), shift);
+}
+
+export function edited(game: Game, wall: number, ...commands: Command[]): Game {
+  return commands.reduce((before, command) => {
+    const {game: after, refusal} = play(before, command, {mono: 5000, wall});
+    if (refusal) {
+      throw new Error(`${command.type} was refused: ${refusal}`);
+    }
+    return after;
+  }, game);
+}
+
+export const setPoints = (
+  game: Game,
+  at: number,
+  points: 1 | 2 | 3,
+): Command => ({
+  type: 'correct',
+  eventId: game.events[at]!.id,
+  changes: {points},
+});
+
+export const setVenue = (venue: string): Command => ({
+  type: 'describe',
+  competition: '',
+  venue,
+  referee: '',
+});
+
+export const addNote = (note: string): Command => ({
+  type: 'insert',
+  entryType: 'incident',
+  facts: {period: 1, gameClockMs: 0, note},
+});
+
+export const aGame = (id = 'game'): Change => gameChange(shortGame(id));
+
+export const aProfile = (
+  id: string,
+  name = id,
+  updatedAt = PLAYED_AT,
+): Change => ({
+  kind: 'profile',
+  id,
+  updatedAt,
+  data: {...FEDERATION, id, name, preset: false},
+});
+
+export const aSignature = (svgPath: string, updatedAt = PLAYED_AT): Change => ({
+  kind: 'signature',
+  id: SIGNATURE_ID,
+  updatedAt,
+  data: {svgPath},
+});
+
+export const aDeletion = (
+  kind: RecordKind,
+  id: string,
+  updatedAt: number,
+): Change => ({
+  kind,
+  id,
+  updatedAt,
+  data: null,
+});
+
+export const decoded = (page: {changes: unknown[]}) =>
+  page.changes.map(decodeChange);
