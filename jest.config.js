@@ -7,6 +7,12 @@ module.exports = {
       testMatch: ['**/*.test.ts'],
     },
     {
+      displayName: 'backend',
+      testEnvironment: 'node',
+      roots: ['<rootDir>/backend/src'],
+      testMatch: ['**/*.test.ts'],
+    },
+    {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/(src|watch)/**/*.test.ts?(x)'],

@@ -19,3 +19,9 @@ for (const check of checks) {
     process.exit(status ?? 1);
   }
 }
+
+if (!process.env.TEST_DATABASE_URL) {
+  console.log(
+    "\nThe server's PostgreSQL tests were skipped. To include them: scripts/with-postgres.sh npm test",
+  );
+}

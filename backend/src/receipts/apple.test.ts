@@ -1,0 +1,80 @@
+import {
+  SignedDataVerifier,
+  VerificationException,
+  VerificationStatus,
+} from '@apple/app-store-server-library';
+import {aGame, decoded} from 'core/sync/testing/records';
+import {createHttpSyncClient} from 'services/sync/http';
+import {createAppStore} from '../testing/appStore';
+import {onEachDatabase, serve} from '../testing/harness';
+import {appleVerifier} from './apple';
+
+const appStore = createAppStore();
+const apple = appleVerifier({
+  rootCertificate: appStore.rootCertificate,
+  appId: 'app',
+  appNumber: 1,
+  productId: 'full',
+  onlineChecks: false,
+});
+const BOUGHT = {
+  bundleId: 'app',
+  productId: 'full',
+  environment: 'Production',
+  originalTransactionId: '100',
+  appTransactionId: '900',
+  signedDate: Date.UTC(2026, 0, 1),
+};
+const signed = (changes = {}) => appStore.sign({...BOUGHT, ...changes});
+
+function tampered() {
+  const [header, , signature] = signed().split('.');
+  return [
+    header,
+    signed({appTransactionId: '901'}).split('.')[1],
+    signature,
+  ].join('.');
+}
+
+test.each([
+  ['a revoked purchase', 403, signed({revocationDate: Date.UTC(2026, 1, 1)})],
+  ['another product', 403, signed({productId: 'tip'})],
+  ['another app', 401, signed({bundleId: 'other'})],
+  ['another chain', 401, createAppStore().sign(BOUGHT)],
+  ['a changed payload', 401, tampered()],
+  [
+    'an unsigned Xcode token',
+    401,
+    appStore.unsigned({...BOUGHT, environment: 'Xcode'}),
+  ],
+  ['a signed LocalTesting token', 401, signed({environment: 'LocalTesting'})],
+  ['a bare id', 401, '100'],
+])('%s gets %d', async (_, status, token) => {
+  await expect(apple(token)).rejects.toMatchObject({status});
+});
+
+test("an outage of Apple's certificate check gets 503, which does not stop sync", async () => {
+  const outage = new VerificationException(
+    VerificationStatus.RETRYABLE_VERIFICATION_FAILURE,
+  );
+  jest
+    .spyOn(SignedDataVerifier.prototype, 'verifyAndDecodeTransaction')
+    .mockRejectedValueOnce(outage);
+  await expect(apple(signed())).rejects.toMatchObject({status: 503});
+});
+
+onEachDatabase(kind => {
+  test("either id leads to the buyer's space, and a sandbox or another buyer does not", async () => {
+    const {url} = await serve(kind, {}, {apple});
+    const client = changes =>
+      createHttpSyncClient(url, {store: 'apple', token: signed(changes)});
+    const seen = async changes => decoded(await client(changes).pull(null));
+    await client({appTransactionId: undefined}).push([aGame()]);
+    expect(await seen({})).toEqual([aGame()]);
+    expect(await seen({originalTransactionId: '101'})).toEqual([aGame()]);
+    expect(await seen({environment: 'Sandbox'})).toEqual([]);
+    expect(
+      await seen({originalTransactionId: '900', appTransactionId: '100'}),
+    ).toEqual([]);
+  });
+});

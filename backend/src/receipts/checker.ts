@@ -1,0 +1,48 @@
+import {createHash} from 'node:crypto';
+import {LRUCache} from 'lru-cache';
+import {receiptSchema} from '../../../core/access/entitlement';
+import {Refusal} from '../refusal';
+import type {Verifiers} from './types';
+
+/** A refund takes effect within this time. */
+const TRUST_MS = 60 * 60_000;
+const REMEMBERED_RECEIPTS = 50_000;
+
+const hash = (text: string): string =>
+  createHash('sha256').update(text).digest('base64url');
+
+export interface ReceiptChecker {
+  /** Whether `keysOf` can answer without asking a store. */
+  remembers(authorization: string): boolean;
+  /** Hashes that lead to the buyer's space. */
+  keysOf(authorization: string): Promise<string[]>;
+}
+
+export function createReceiptChecker(verifiers: Verifiers): ReceiptChecker {
+  const verified = new LRUCache<string, string[]>({
+    max: REMEMBERED_RECEIPTS,
+    ttl: TRUST_MS,
+  });
+
+  async function verify(authorization: string): Promise<string[]> {
+    const [, store, token] = /^Bearer (\w+):(\S+)$/i.exec(authorization) ?? [];
+    const receipt = receiptSchema.safeParse({store, token}).data;
+    if (!receipt) {
+      throw new Refusal('noReceipt');
+    }
+    const verifier = verifiers[receipt.store];
+    if (!verifier) {
+      throw new Refusal('unknownStore');
+    }
+    const {environment, ids} = await verifier(receipt.token);
+    const keys = ids.map(id => hash(`${store} ${environment} ${id}`));
+    verified.set(hash(authorization), keys);
+    return keys;
+  }
+
+  return {
+    remembers: authorization => verified.has(hash(authorization)),
+    keysOf: async authorization =>
+      verified.get(hash(authorization)) ?? verify(authorization),
+  };
+}

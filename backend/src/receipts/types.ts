@@ -1,0 +1,17 @@
+import type {Receipt} from '../../../core/access/entitlement';
+
+export interface Buyer {
+  /** Test purchases get spaces of their own. */
+  environment: string;
+  /** Verified ids of the purchase, the most lasting first. */
+  ids: string[];
+}
+
+/** Rejects with a `Refusal`. */
+export type Verifier = (token: string) => Promise<Buyer>;
+export type Verifiers = Partial<Record<Receipt['store'], Verifier>>;
+
+export interface Product {
+  appId: string;
+  productId: string;
+}
