@@ -1,0 +1,110 @@
+import * as z from 'zod';
+import {EDITIONS, type Edition} from '../rules/editions';
+
+/** The parts of the book, in its order. */
+export const TOPICS = [
+  'court',
+  'teams',
+  'play',
+  'violations',
+  'fouls',
+  'provisions',
+  'officials',
+  'signals',
+  'scoresheet',
+  'procedures',
+] as const;
+export type Topic = (typeof TOPICS)[number];
+
+export const questionIdSchema = z.string().regex(/^[a-z\d-]{1,64}$/);
+const text = z.string().min(1);
+const perEdition = (pattern: RegExp) =>
+  z.partialRecord(z.enum(EDITIONS), z.string().regex(pattern));
+
+const writtenQuestionSchema = z.strictObject({
+  id: questionIdSchema,
+  passage: text,
+  kind: z.enum(['situation', 'knowledge']),
+  /** Narrows the editions of the passage. */
+  editions: z.array(z.enum(EDITIONS)).min(1).optional(),
+  changed: z.boolean().optional(),
+  free: z.boolean().optional(),
+  stem: text,
+  options: z.array(text).min(2).max(4),
+  correctIndex: z.number().int().min(0),
+  why: text,
+});
+export type WrittenQuestion = z.infer<typeof writtenQuestionSchema>;
+
+/** One file of the bank. */
+export const articleSchema = z.strictObject({
+  title: text,
+  articles: perEdition(/^(\d+|[A-F])$/),
+  topic: z.enum(TOPICS),
+  passages: z.record(
+    z.string(),
+    z.strictObject({clauses: perEdition(/^(\d+|[A-F])(\.\d+)*$/), text}),
+  ),
+  questions: z.array(writtenQuestionSchema).min(1),
+});
+export type Article = z.infer<typeof articleSchema>;
+
+/** A rule book's own wording, by clause number. */
+export type Wording = Partial<Record<string, string>>;
+
+export interface Question {
+  id: string;
+  edition: Edition;
+  /** The clause, such as 18.2.5. */
+  article: string;
+  articleTitle: string;
+  articleQuote: string;
+  /** Whether the quote is the rule book's wording, or the app's own. */
+  official: boolean;
+  topic: Topic;
+  kind: WrittenQuestion['kind'];
+  stem: string;
+  options: string[];
+  correctIndex: number;
+  why: string;
+  freeTier: boolean;
+  changed: boolean;
+}
+
+/** The edition whose changes have a drill of their own. */
+export const CHANGED_EDITION: Edition = '2026';
+
+export function questionsOf(
+  file: Article,
+  edition: Edition,
+  wording: Wording = {},
+): Question[] {
+  return file.questions.flatMap(written => {
+    const passage = file.passages[written.passage];
+    const clause = passage?.clauses[edition];
+    if (!passage || !clause || written.editions?.includes(edition) === false) {
+      return [];
+    }
+    const official = wording[clause];
+    return {
+      id: written.id,
+      edition,
+      article: clause,
+      articleTitle: file.title,
+      articleQuote: official ?? passage.text,
+      official: official !== undefined,
+      topic: file.topic,
+      kind: written.kind,
+      stem: written.stem,
+      options: written.options,
+      correctIndex: written.correctIndex,
+      why: written.why,
+      freeTier: written.free === true,
+      changed: written.changed === true && edition === CHANGED_EDITION,
+    };
+  });
+}
+
+export function isAppendix(clause: string): boolean {
+  return /^[A-Z]/.test(clause);
+}

@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import {EDITIONS} from '../rules/editions';
+import {questionIdSchema, TOPICS, type Topic} from './article';
+import type {Answer} from './card';
+import {timeLeftMs, UNANSWERED, type RunningMock} from './mock';
+import {mockSettingsSchema} from './mockSettings';
+
+const whole = z.number().int().min(0);
+
+/** What the trend needs of an attempt. */
+export const attemptSummarySchema = z.object({
+  id: z.string().min(1),
+  startedAt: z.iso.datetime(),
+  score: whole,
+  total: whole.min(1),
+  passMark: mockSettingsSchema.shape.passMark,
+});
+export type AttemptSummary = z.infer<typeof attemptSummarySchema>;
+
+export const attemptSchema = attemptSummarySchema.extend({
+  edition: z.enum(EDITIONS),
+  durationSec: whole,
+  timedOut: z.boolean(),
+  questionIds: z.array(questionIdSchema),
+  answers: z.array(z.number().int().min(UNANSWERED)),
+  marks: z.array(z.boolean()),
+  topics: z.array(
+    z.object({topic: z.enum(TOPICS), score: whole, total: whole}),
+  ),
+});
+export type MockAttempt = z.infer<typeof attemptSchema>;
+
+export function submitMock(mock: RunningMock, now: number): MockAttempt {
+  const {id, edition, passMark, items, startedAt, deadline} = mock;
+  const left = timeLeftMs(mock, now);
+  const tally = (topic?: Topic): {score: number; total: number} => {
+    const asked = items.filter(item => !topic || item.topic === topic);
+    const score = asked.filter(({correct}) => correct).length;
+    return {score, total: asked.length};
+  };
+  return {
+    id,
+    edition,
+    passMark,
+    startedAt: new Date(startedAt).toISOString(),
+    durationSec: Math.round((deadline - startedAt - left) / 1000),
+    timedOut: left === 0,
+    ...tally(),
+    questionIds: items.map(({questionId}) => questionId),
+    answers: items.map(({answer}) => answer),
+    marks: items.map(({correct}) => correct),
+    topics: TOPICS.map(topic => ({topic, ...tally(topic)})).filter(
+      ({total}) => total > 0,
+    ),
+  };
+}
+
+export function answersOf({questionIds, marks}: MockAttempt): Answer[] {
+  return questionIds.map((questionId, at) => ({
+    questionId,
+    correct: marks[at] === true,
+  }));
+}
+
+export function summaryOf(attempt: MockAttempt): AttemptSummary {
+  const {id, startedAt, score, total, passMark} = attempt;
+  return {id, startedAt, score, total, passMark};
+}
+
+/** Rounded down, so that a fail never shows the pass mark. */
+export function percentOf({score, total}: AttemptSummary): number {
+  return Math.floor((score * 100) / total);
+}
+
+export function hasPassed(attempt: AttemptSummary): boolean {
+  return percentOf(attempt) >= attempt.passMark;
+}

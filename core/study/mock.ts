@@ -1,0 +1,125 @@
+import * as z from 'zod';
+import {EDITIONS, type Edition} from '../rules/editions';
+import {questionIdSchema, TOPICS} from './article';
+import {openIds, type Chapter} from './catalogue';
+import {mockSettingsSchema, type MockSettings} from './mockSettings';
+import {fraction, shuffled} from './random';
+
+export const UNANSWERED = -1;
+const whole = z.number().int().min(0);
+
+const mockItemSchema = z.object({
+  questionId: questionIdSchema,
+  topic: z.enum(TOPICS),
+  /** The option's index in the bank, whatever order it was shown in. */
+  answer: z.number().int().min(UNANSWERED),
+  /** Marked when answered, so that a later bank cannot change a result. */
+  correct: z.boolean(),
+  flagged: z.boolean(),
+});
+export type MockItem = z.infer<typeof mockItemSchema>;
+
+export const runningMockSchema = z
+  .object({
+    id: z.string().min(1),
+    edition: z.enum(EDITIONS),
+    /** Wall time, which alone outlasts a restart of the phone. */
+    startedAt: whole,
+    deadline: whole,
+    passMark: mockSettingsSchema.shape.passMark,
+    items: z.array(mockItemSchema).min(1),
+    position: whole,
+  })
+  .refine(({items, position}) => position < items.length);
+export type RunningMock = z.infer<typeof runningMockSchema>;
+
+/**
+ * Takes questions at even steps through the book, so that every article and
+ * topic gets its share of the bank to within one question.
+ */
+function draw(
+  chapters: readonly Chapter[],
+  fullBank: boolean,
+  wanted: number,
+  seed: string,
+): MockItem[] {
+  const book = chapters.flatMap(chapter =>
+    shuffled(openIds([chapter], fullBank), `${seed}/${chapter.file}`).map(
+      questionId => ({questionId, topic: chapter.topic}),
+    ),
+  );
+  const count = Math.min(wanted, book.length);
+  const offset = Math.floor(fraction(seed) * book.length);
+  const drawn = book.filter(
+    (_, at) => (at * count + offset) % book.length < count,
+  );
+  return shuffled(drawn, seed).map(item => ({
+    ...item,
+    answer: UNANSWERED,
+    correct: false,
+    flagged: false,
+  }));
+}
+
+export interface MockOrder {
+  /** Also seeds the draw and the order of the options. */
+  id: string;
+  edition: Edition;
+  chapters: readonly Chapter[];
+  fullBank: boolean;
+  settings: MockSettings;
+}
+
+export function startMock(
+  {id, edition, chapters, fullBank, settings}: MockOrder,
+  now: number,
+): RunningMock {
+  return {
+    id,
+    edition,
+    startedAt: now,
+    deadline: now + settings.minutes * 60_000,
+    passMark: settings.passMark,
+    items: draw(chapters, fullBank, settings.count, id),
+    position: 0,
+  };
+}
+
+export function timeLeftMs(mock: RunningMock, now: number): number {
+  return Math.max(0, mock.deadline - Math.max(now, mock.startedAt));
+}
+
+export type MockMove =
+  | {type: 'answer'; choice: number; correctIndex: number}
+  | {type: 'flag'}
+  | {type: 'go'; position: number};
+
+/** Nothing counts once the deadline has passed. */
+export function moveInMock(
+  mock: RunningMock,
+  move: MockMove,
+  now: number,
+): RunningMock {
+  if (timeLeftMs(mock, now) === 0) {
+    return mock;
+  }
+  if (move.type === 'go') {
+    return mock.items[move.position]
+      ? {...mock, position: move.position}
+      : mock;
+  }
+  const change = (item: MockItem): MockItem =>
+    move.type === 'flag'
+      ? {...item, flagged: !item.flagged}
+      : {
+          ...item,
+          answer: move.choice,
+          correct: move.choice === move.correctIndex,
+        };
+  return {
+    ...mock,
+    items: mock.items.map((item, at) =>
+      at === mock.position ? change(item) : item,
+    ),
+  };
+}

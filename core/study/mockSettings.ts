@@ -1,0 +1,39 @@
+import * as z from 'zod';
+
+/** Each setting, declared once for the form and for what is stored. */
+export const MOCK_RANGES = {
+  count: {min: 1, max: 1000},
+  minutes: {min: 1, max: 600},
+  passMark: {min: 1, max: 100},
+} as const;
+export type MockSetting = keyof typeof MOCK_RANGES;
+export const MOCK_SETTINGS = Object.keys(MOCK_RANGES) as MockSetting[];
+
+const inRange = (name: MockSetting): z.ZodNumber =>
+  z.number().int().min(MOCK_RANGES[name].min).max(MOCK_RANGES[name].max);
+
+export const mockSettingsSchema = z.object({
+  count: inRange('count'),
+  minutes: inRange('minutes'),
+  passMark: inRange('passMark'),
+});
+export type MockSettings = z.infer<typeof mockSettingsSchema>;
+
+export const DEFAULT_MOCK_SETTINGS: MockSettings = {
+  count: 25,
+  minutes: 30,
+  passMark: 80,
+};
+
+/** A typed setting as a number, or null. Too high a count is lowered later. */
+export function readMockSetting(
+  name: MockSetting,
+  typed: string,
+): number | null {
+  const digits = /^\s*(\d+)\s*(%|min\w*)?\s*$/i.exec(typed)?.[1];
+  const value =
+    name === 'count'
+      ? Math.min(Number(digits), MOCK_RANGES.count.max)
+      : Number(digits);
+  return inRange(name).safeParse(value).success ? value : null;
+}

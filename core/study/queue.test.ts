@@ -1,0 +1,112 @@
+import {drillIds, openIds} from './catalogue';
+import {addDays} from './days';
+import {NO_PROGRESS, recordAnswers} from './progress';
+import {agendaFor, drillQueue, nextDueDay, practiceQueue} from './queue';
+import {rankChapters} from './strength';
+import {card, chapters, filed, TODAY} from './testing/bank';
+
+const book = chapters(30, 20, 10);
+const ids = openIds(book, true);
+const answers = (some, correct = true) =>
+  some.map(questionId => ({questionId, correct}));
+const queueOn = (progress, day = TODAY) =>
+  practiceQueue(agendaFor(ids, progress, day), 'seed');
+
+test('due cards come first, the longest overdue leading, then the new ones', () => {
+  const cards = filed(
+    card({questionId: 'art-1-1'}),
+    card({questionId: 'art-2-1', dueAt: '2027-02-20'}),
+    card({questionId: 'art-3-1', dueAt: '2027-03-02'}),
+  );
+  const queue = queueOn({...NO_PROGRESS, cards});
+  expect(queue.slice(0, 2)).toEqual(['art-2-1', 'art-1-1']);
+  expect(queue.slice(2).filter(id => !cards[id])).toHaveLength(20);
+  expect(new Set(queue).size).toBe(22);
+});
+
+test("a second sitting gets only the rest of the day's new cards", () => {
+  const progress = recordAnswers(
+    NO_PROGRESS,
+    answers(ids.slice(0, 15)),
+    TODAY,
+    true,
+  );
+  expect(queueOn(progress)).toHaveLength(5);
+  expect(queueOn(progress, addDays(TODAY, 1))).toHaveLength(15 + 20);
+});
+
+test("a drill or a mock leaves the day's new cards alone", () => {
+  const progress = recordAnswers(
+    NO_PROGRESS,
+    answers(ids.slice(0, 25)),
+    TODAY,
+    false,
+  );
+  expect(agendaFor(ids, progress, TODAY).newLeft).toBe(20);
+});
+
+test('with the day done, practice goes ahead on seen cards only', () => {
+  const seen = ids.slice(0, 20);
+  const progress = recordAnswers(NO_PROGRESS, answers(seen), TODAY, true);
+  expect(queueOn(progress).filter(id => seen.includes(id))).toHaveLength(10);
+  expect(nextDueDay(agendaFor(ids, progress, TODAY))).toBe('2027-03-02');
+});
+
+test('the pace for an exam holds steady through the day', () => {
+  const exam = {date: addDays(TODAY, 2), setOn: TODAY};
+  const start = {...NO_PROGRESS, exam};
+  const later = recordAnswers(start, answers(ids.slice(0, 12)), TODAY, true);
+  expect(agendaFor(ids, start, TODAY)).toMatchObject({
+    newPerDay: 30,
+    newLeft: 30,
+  });
+  expect(agendaFor(ids, later, TODAY)).toMatchObject({
+    newPerDay: 30,
+    newLeft: 18,
+  });
+});
+
+test('an updated bank keeps its cards, hides dropped ones and offers added ones', () => {
+  const progress = recordAnswers(
+    NO_PROGRESS,
+    answers(['kept', 'dropped'], false),
+    TODAY,
+    true,
+  );
+  expect(agendaFor(['added', 'kept'], progress, '2027-03-02')).toMatchObject({
+    due: [{id: 'kept'}],
+    review: ['kept'],
+    unseen: ['added'],
+  });
+});
+
+test('a drill takes its part of the book, and only free questions when unpaid', () => {
+  expect(drillIds(book, {by: 'article', file: 'art-3'}, true)).toHaveLength(10);
+  expect(drillIds(book, {by: 'topic', topic: 'court'}, true)).toHaveLength(50);
+  expect(drillIds(book, {by: 'changes'}, true)).toHaveLength(6);
+  expect(drillIds(book, {by: 'changes'}, false)).toEqual(openIds(book, false));
+});
+
+test('a drill asks missed questions, then unseen ones, then known ones', () => {
+  const cards = filed(
+    card({questionId: 'known'}),
+    card({questionId: 'missed', lastCorrect: false}),
+  );
+  expect(drillQueue(['known', 'unseen', 'missed'], cards, 's')).toEqual([
+    'missed',
+    'unseen',
+    'known',
+  ]);
+});
+
+test('articles are ranked by their latest answers, and unseen ones not at all', () => {
+  const given = [
+    ...answers(['art-1-1', 'art-2-1', 'art-2-2']),
+    ...answers(['art-1-2'], false),
+  ];
+  const {cards} = recordAnswers(NO_PROGRESS, given, TODAY, true);
+  expect(rankChapters(book, cards)).toEqual({
+    weak: [{chapter: book[0], right: 1, wrong: 1, total: 30}],
+    strong: [{chapter: book[1], right: 2, wrong: 0, total: 20}],
+  });
+});
