@@ -1,0 +1,4 @@
+import type {Wording} from 'core/study/article';
+
+// `npm run wording` writes ../2024.json, which bundlers take before this folder.
+export default {} as Wording;
