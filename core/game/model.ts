@@ -166,7 +166,7 @@ export const gameSchema = clocksSchema.extend({
   finishedAt: z.iso.datetime().nullable(),
   /** Rises with every change to the game, its players or its entries. */
   updatedAt: whole,
-  /** When the competition, venue or referee last changed. */
+  /** When a team name, the competition, venue or referee last changed. */
   detailsUpdatedAt: whole,
   /** When the game was last finished, which fixes the rest of its own fields. */
   resultUpdatedAt: whole,

@@ -1,6 +1,6 @@
 import {correct, countInNextPeriod} from './commands/corrections';
 import * as entries from './commands/entries';
-import {describe, finish, reopen, swapSides} from './commands/lifecycle';
+import * as lifecycle from './commands/lifecycle';
 import {addPlayer, editPlayer} from './commands/players';
 import {takeOver} from './commands/takeover';
 import * as timing from './commands/timing';
@@ -32,10 +32,11 @@ const HANDLERS: {[Type in CommandType]: Handler<Type>} = {
   takeOver,
   addPlayer,
   editPlayer,
-  swapSides,
-  describe,
-  finish,
-  reopen,
+  swapSides: lifecycle.swapSides,
+  renameTeams: lifecycle.renameTeams,
+  describe: lifecycle.describe,
+  finish: lifecycle.finish,
+  reopen: lifecycle.reopen,
 };
 
 const ALLOWED_WHEN_FINISHED: CommandType[] = [
@@ -45,6 +46,7 @@ const ALLOWED_WHEN_FINISHED: CommandType[] = [
   'redo',
   'addPlayer',
   'editPlayer',
+  'renameTeams',
   'describe',
   'reopen',
 ];

@@ -9,10 +9,13 @@ import {commonText} from 'i18n/en/common';
 import type {ReactElement} from 'react';
 import {HEADER_HEIGHT, space} from 'theme/tokens';
 import {useWindowFit} from 'theme/useWindowFit';
+import {GameScene} from './game';
 import {HomeScene} from './home';
 import {PaywallScene} from './paywall';
 import {SettingsScene} from './settings';
+import {LogScene} from './log';
 import {SetupScene} from './setup';
+import {SummaryScene} from './summary';
 
 const Stack = createNativeStackNavigator<Routes>();
 const theme = {
@@ -55,6 +58,13 @@ export function Scenes(): ReactElement {
           <Stack.Screen name="Setup" component={SetupScene} />
           <Stack.Screen name="Settings" component={SettingsScene} />
           <Stack.Screen name="Paywall" component={PaywallScene} />
+          <Stack.Screen
+            name="Game"
+            component={GameScene}
+            options={{gestureEnabled: false}}
+          />
+          <Stack.Screen name="Summary" component={SummaryScene} />
+          <Stack.Screen name="Log" component={LogScene} />
         </Stack.Navigator>
       </NavigationContainer>
       <TitleToast />

@@ -29,6 +29,18 @@ export const swapSides: Handler<'swapSides'> = game => ({
   sidesSwapped: !game.sidesSwapped,
 });
 
+export const renameTeams: Handler<'renameTeams'> = (game, command, now) => {
+  const homeName = tidyName(command.homeName);
+  const awayName = tidyName(command.awayName);
+  if (!homeName || !awayName) {
+    return 'nameMissing';
+  }
+  const detailsUpdatedAt = nextStamp(game.detailsUpdatedAt, now);
+  return fitsName(homeName) && fitsName(awayName)
+    ? {...game, homeName, awayName, detailsUpdatedAt}
+    : 'nameTooLong';
+};
+
 export const describe: Handler<'describe'> = (game, command, now) => {
   const details = {
     competition: tidyName(command.competition),

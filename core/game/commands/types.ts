@@ -42,6 +42,7 @@ interface Commands {
   addPlayer: {team: Team; number: string; name: string};
   editPlayer: {playerId: string; number: string; name: string};
   swapSides: {};
+  renameTeams: Pick<Game, 'homeName' | 'awayName'>;
   describe: Pick<Game, 'competition' | 'venue' | 'referee'>;
   finish: {walkover?: Walkover};
   reopen: {};
@@ -75,6 +76,7 @@ export type Refusal =
   | 'badStanding'
   | 'badNumber'
   | 'numberInUse'
+  | 'nameMissing'
   | 'nameTooLong'
   | 'detailTooLong'
   | 'rosterFull';

@@ -5,7 +5,12 @@ import {Text} from 'components/Text';
 import {palette} from 'configuration/palette';
 import {commonText} from 'i18n/en/common';
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import {space} from 'theme/tokens';
 
 interface Props {
@@ -27,33 +32,37 @@ export function Dialog(props: Props): ReactElement {
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onCancel}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
-        <Panel title={title} style={styles.card}>
-          {message !== undefined && <Text>{message}</Text>}
-          {props.children}
-          <Row wrap>
-            <Button
-              grow
-              label={props.cancelLabel ?? commonText.cancel}
-              testID="cancel"
-              onPress={onCancel}
-            />
-            <Button
-              grow
-              tone="accent"
-              label={confirmLabel}
-              testID="confirm"
-              onPress={onConfirm}
-            />
-          </Row>
-        </Panel>
-      </ScrollView>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.centre}>
+          <Panel title={title} style={styles.card}>
+            {message !== undefined && <Text>{message}</Text>}
+            {props.children}
+            <Row wrap>
+              <Button
+                grow
+                label={props.cancelLabel ?? commonText.cancel}
+                testID="cancel"
+                onPress={onCancel}
+              />
+              <Button
+                grow
+                tone="accent"
+                label={confirmLabel}
+                testID="confirm"
+                onPress={onConfirm}
+              />
+            </Row>
+          </Panel>
+        </ScrollView>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {backgroundColor: palette.scrim},
+  scrim: {flex: 1, backgroundColor: palette.scrim},
   centre: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,6 +8,7 @@ export interface Selection {
   playerId: string | null;
 }
 
+/** The `player` sheet adds one when it has no id. */
 export type Sheet =
   | {
       name:
@@ -20,7 +21,7 @@ export type Sheet =
         | 'endPeriod'
         | 'endGame';
     }
-  | {name: 'addPlayer'; team: Team};
+  | ({name: 'player'} & Selection);
 
 /** What the game screen has open. It is in the store so that each tile can watch its own part. */
 export interface BoardState {

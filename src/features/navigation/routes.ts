@@ -10,6 +10,7 @@ export type Routes = {
   Setup: undefined;
   Game: undefined;
   Summary: {gameId: string};
+  Log: undefined;
   Paywall: {reason: Feature};
 
   Statistics: undefined;

@@ -14,7 +14,7 @@ function describe(game: Game, {kind, team, playerId}: Cue): string {
         ? `${side} #${findPlayer(game, playerId)?.number} is out`
         : `${side} coach is disqualified`;
     case 'bonus':
-      return `Bonus: ${side} reached the foul limit`;
+      return `Bonus: ${side} team fouls`;
     case 'warning':
       return 'Warning signal';
     case 'countdownEnd':
@@ -22,4 +22,8 @@ function describe(game: Game, {kind, team, playerId}: Cue): string {
   }
 }
 
-export const cueText = {describe};
+export const cueText = {
+  describe,
+  describeAll: (game: Game, cues: Cue[]): string =>
+    [...new Set(cues.map(cue => describe(game, cue)))].join('. '),
+};

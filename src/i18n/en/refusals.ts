@@ -33,6 +33,7 @@ export const refusalText: Record<Refusal | ClockTextError, string> = {
     'Use whole numbers, no lower than what is already recorded here.',
   badNumber: 'A shirt number is 0 to 99, or 00.',
   numberInUse: 'That number is in use in this team.',
+  nameMissing: 'Each team needs a name.',
   nameTooLong: `A name has ${MAX_NAME_LENGTH} characters at most.`,
   detailTooLong: `Use ${MAX_DETAIL_LENGTH} characters at most.`,
   rosterFull: `A team has ${MAX_PLAYERS} players at most.`,

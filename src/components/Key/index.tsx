@@ -1,0 +1,62 @@
+import {Figure} from 'components/Figure';
+import {Icon, type IconName} from 'components/Icon';
+import {Touch, type TouchProps} from 'components/Touch';
+import {palette} from 'configuration/palette';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {font, radius, space} from 'theme/tokens';
+import {toneFills, toneLabels, tones, type Tone} from 'theme/tones';
+
+interface Props extends Omit<TouchProps, 'aria-label'> {
+  label: string;
+  'aria-label'?: string;
+  /** A second, smaller line. */
+  hint?: string;
+  hintSize?: number;
+  icon?: IconName;
+  tone?: Tone;
+  size: number;
+  lines?: number;
+}
+
+/** A button of the game screen, which takes its share of a row. */
+export function Key(props: Props): ReactElement {
+  const {label, hint, hintSize, icon, size, lines, style, ...rest} = props;
+  const {tone = 'plain', ...touch} = rest;
+  const text = (
+    <Figure size={size} numberOfLines={lines ?? 1} style={toneLabels[tone]}>
+      {label}
+    </Figure>
+  );
+  return (
+    <Touch
+      aria-label={hint ? `${label} ${hint}` : label}
+      {...touch}
+      style={[styles.key, toneFills[tone], style]}>
+      {icon ? (
+        <View style={styles.row}>
+          <Icon name={icon} size={size + 2} colour={tones[tone].label} />
+          {text}
+        </View>
+      ) : (
+        text
+      )}
+      {hint !== undefined && (
+        <Figure size={hintSize ?? Math.round(size * 0.7)} style={styles.hint}>
+          {hint}
+        </Figure>
+      )}
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {flex: 1, justifyContent: 'center', borderRadius: radius.md},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  hint: {color: palette.textMuted, fontFamily: font.bold},
+});

@@ -1,0 +1,126 @@
+import {Button} from 'components/Button';
+import {Choice} from 'components/Choice';
+import {Field} from 'components/Field';
+import {Notice} from 'components/Notice';
+import {latestPeriodFor} from 'core/game/commands/checkEntry';
+import {correctableFacts} from 'core/game/commands/corrections';
+import type {PlayType} from 'core/game/commands/types';
+import {teamName, TEAMS, type Points} from 'core/game/model';
+import {rosterOf} from 'core/game/standing';
+import {foulKindsFor} from 'core/rules/editions';
+import {logText} from 'i18n/en/log';
+import type {ReactElement} from 'react';
+import {PeriodPicker} from './PeriodPicker';
+import type {EntryForm} from './useEntryForm';
+
+const TYPES = Object.keys(logText.types) as PlayType[];
+const POINTS: Points[] = [1, 2, 3];
+
+function optionsOf<Value>(
+  field: string,
+  values: readonly Value[],
+  label: (value: Value) => string = String,
+): {value: Value; label: string; testID: string}[] {
+  return values.map(value => ({
+    value,
+    label: label(value),
+    testID: `entry-${field}-${value}`,
+  }));
+}
+
+export function EntryFields({form}: {form: EntryForm}): ReactElement {
+  const {game, type, facts, change} = form;
+  const editable = correctableFacts(type);
+  const profile = game.profileSnapshot;
+  const players = rosterOf(game, facts.team ?? 'home').map(({id, number}) => ({
+    value: id as string | null,
+    label: number,
+    testID: `entry-player-${number}`,
+  }));
+  const nobody = {
+    value: null,
+    label: type === 'foul' ? logText.bench : logText.noPlayer,
+    testID: 'entry-player-none',
+  };
+  return (
+    <>
+      {form.error !== null && (
+        <Notice problem message={form.error} testID="entry-error" />
+      )}
+      {form.toggleVoid && (
+        <Button
+          icon={facts.undone ? 'restore' : 'cancel'}
+          label={facts.undone ? logText.restore : logText.void}
+          testID={facts.undone ? 'restore-entry' : 'void-entry'}
+          onPress={form.toggleVoid}
+        />
+      )}
+      {form.setType && (
+        <Choice
+          label={logText.type}
+          options={optionsOf('type', TYPES, value => logText.types[value])}
+          value={type as PlayType}
+          onChange={form.setType}
+        />
+      )}
+      {editable.includes('team') && (
+        <Choice
+          label={logText.team}
+          options={optionsOf('team', TEAMS, team => teamName(game, team))}
+          value={facts.team ?? undefined}
+          onChange={team => change({team})}
+        />
+      )}
+      {editable.includes('playerId') && (
+        <Choice
+          label={logText.player}
+          options={[...players, nobody]}
+          value={facts.playerId}
+          onChange={playerId => change({playerId})}
+        />
+      )}
+      {editable.includes('points') && (
+        <Choice
+          label={logText.points}
+          options={optionsOf('points', POINTS, points => `+${points}`)}
+          value={facts.points ?? undefined}
+          onChange={points => change({points})}
+        />
+      )}
+      {editable.includes('foulKind') && (
+        <Choice
+          label={logText.kind}
+          options={optionsOf(
+            'kind',
+            foulKindsFor(profile.edition, facts.playerId),
+          )}
+          value={facts.foulKind ?? undefined}
+          onChange={foulKind => change({foulKind})}
+        />
+      )}
+      {editable.includes('note') && (
+        <Field
+          multiline
+          numberOfLines={4}
+          label={logText.note}
+          testID="incident-note"
+          value={facts.note ?? ''}
+          onChangeText={note => change({note})}
+        />
+      )}
+      <PeriodPicker
+        profile={profile}
+        last={Math.max(facts.period, latestPeriodFor(game, type))}
+        value={facts.period}
+        onChange={period => change({period})}
+      />
+      <Field
+        label={logText.clock}
+        keyboardType="numbers-and-punctuation"
+        testID="entry-clock"
+        value={form.clock}
+        onChangeText={form.setClock}
+      />
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import {Choice} from 'components/Choice';
+import {periodLabel} from 'core/rules/periods';
+import type {RuleProfile} from 'core/rules/profile';
+import {logText} from 'i18n/en/log';
+import type {ReactElement} from 'react';
+
+interface Props {
+  profile: RuleProfile;
+  first?: number;
+  last: number;
+  value: number;
+  onChange(period: number): void;
+}
+
+export function PeriodPicker(props: Props): ReactElement {
+  const {profile, first = 1, last, value, onChange} = props;
+  const options = Array.from({length: last - first + 1}, (_, at) => ({
+    value: first + at,
+    label: periodLabel(profile, first + at),
+    testID: `period-${first + at}`,
+  }));
+  return (
+    <Choice
+      label={logText.period}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type {Walkover} from 'core/game/model';
+
+export const summaryText = {
+  title: 'Summary',
+  missing: 'This game could not be opened.',
+  byPeriod: 'Points',
+  teamFouls: 'Team fouls',
+  player: 'Player',
+  points: 'Pts',
+  fouls: 'Fouls',
+  noPlayer: 'No player',
+  bench: 'Bench',
+  outMark: (out: boolean, disqualified: boolean): string =>
+    disqualified ? 'OUT, disq.' : out ? 'OUT' : '',
+  coachOut: 'COACH OUT',
+  editPlayer: (number: string, points: number, fouls: string): string =>
+    `Number ${number}, ${points} points, fouls ${fouls}. Edit`,
+  timeouts: (stamps: string[], carried: number): string =>
+    `Time-outs: ${
+      [...(carried ? [`${carried} before the takeover`] : []), ...stamps].join(
+        ', ',
+      ) || 'none'
+    }`,
+  walkover: (team: string, kind: Walkover['kind']): string =>
+    `${team} lost by ${kind}.`,
+  incidents: 'Incidents',
+  noIncidents: 'None recorded.',
+  addIncident: 'Add incident',
+  export: 'Export PDF',
+  log: 'Log and corrections',
+  rename: 'Rename teams',
+  reopen: 'Reopen game',
+  otherGameLive: 'Finish the live game first.',
+};

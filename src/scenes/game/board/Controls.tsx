@@ -1,0 +1,84 @@
+import {Key} from 'components/Key';
+import {isPeriodOver} from 'core/game/clocks';
+import {shotLengthMs} from 'core/game/commands/timing';
+import type {ShotLength} from 'core/game/commands/types';
+import {undoTarget} from 'core/game/commands/undo';
+import {useLiveGame} from 'features/liveClock';
+import {entryText} from 'i18n/en/entries';
+import {gameText} from 'i18n/en/game';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useLayout} from '../layout';
+import {styles} from '../styles';
+import {useBoardActions} from '../viewModel';
+
+function Undo(): ReactElement {
+  const {act} = useBoardActions();
+  const {scale} = useLayout();
+  const target = useLiveGame(game => {
+    const entry = undoTarget(game);
+    return entry ? entryText.brief(game, entry) : gameText.undoNothing;
+  });
+  return (
+    <Key
+      icon="undo"
+      label={gameText.undo}
+      hint={target}
+      size={16 * scale}
+      testID="undo"
+      style={own.undo}
+      onAct={() => act({type: 'undo'})}
+    />
+  );
+}
+
+function Reset({length}: {length: ShotLength}): ReactElement | null {
+  const {act} = useBoardActions();
+  const {scale} = useLayout();
+  const seconds = useLiveGame(game => shotLengthMs(game, length) / 1000);
+  return seconds > 0 ? (
+    <Key
+      instant
+      label={String(seconds)}
+      aria-label={gameText.reset(seconds)}
+      size={22 * scale}
+      testID={`reset-${length}`}
+      onAct={at => act({type: 'resetShot', length}, at)}
+    />
+  ) : null;
+}
+
+function StartStop(): ReactElement {
+  const {act} = useBoardActions();
+  const {startStop, scale} = useLayout();
+  const running = useLiveGame(game => game.clockRunning);
+  const over = useLiveGame(isPeriodOver);
+  return (
+    <Key
+      instant
+      icon={running ? 'pause' : 'play'}
+      label={running ? gameText.stop : gameText.start}
+      tone={running ? 'amber' : over ? 'plain' : 'green'}
+      size={23 * scale}
+      testID="start-stop"
+      style={startStop}
+      onAct={at => act({type: 'startStop'}, at)}
+    />
+  );
+}
+
+export function Controls(): ReactElement {
+  const {resets, gap} = useLayout();
+  return (
+    <>
+      <View style={[resets, styles.row, {gap}]}>
+        <Undo />
+        <Reset length="full" />
+        <Reset length="short" />
+      </View>
+      <StartStop />
+    </>
+  );
+}
+
+const own = StyleSheet.create({undo: {flex: 1.8}});

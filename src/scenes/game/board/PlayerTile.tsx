@@ -1,0 +1,70 @@
+import {Figure} from 'components/Figure';
+import {Touch} from 'components/Touch';
+import {palette} from 'configuration/palette';
+import type {Player} from 'core/game/model';
+import {foulState} from 'core/game/standing';
+import {playerTotals} from 'core/game/totals';
+import {useAppSelector} from 'data/redux/hooks';
+import {liveGameOf} from 'features/liveClock';
+import {gameText} from 'i18n/en/game';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {radius} from 'theme/tokens';
+import {toneFills, toneLabels} from 'theme/tones';
+import type {TileGrid} from '../layout';
+import {styles} from '../styles';
+import {useBoardActions} from '../viewModel';
+
+interface Props {
+  player: Player;
+  teamName: string;
+  grid: TileGrid;
+}
+
+export const PlayerTile = memo(
+  ({player, teamName, grid}: Props): ReactElement => {
+    const {id, team, number, name} = player;
+    const {select} = useBoardActions();
+    const [fouls, state, chosen] = useAppSelector(root => {
+      const game = liveGameOf(root);
+      return [
+        playerTotals(game, id).fouls,
+        foulState(game, id),
+        root.board.selection?.playerId === id,
+      ] as const;
+    }, shallowEqual);
+    const tone = (
+      {clear: chosen ? 'white' : 'plain', warning: 'amber', out: 'red'} as const
+    )[state];
+    const spoken = `${number} ${name ?? ''}`.trim();
+    return (
+      <Touch
+        aria-label={gameText.tile(teamName, spoken, fouls, state)}
+        aria-expanded={chosen}
+        testID={`player-${team}-${number}`}
+        onAct={() => select({team, playerId: id})}
+        style={[
+          own.tile,
+          toneFills[tone],
+          {width: grid.width, height: grid.height},
+          chosen && state !== 'clear' && own.ringed,
+        ]}>
+        <Figure size={grid.numberSize} style={toneLabels[tone]}>
+          {number}
+        </Figure>
+        <Figure
+          size={grid.foulsSize}
+          testID={`fouls-${team}-${number}`}
+          style={tone === 'plain' ? styles.muted : toneLabels[tone]}>
+          {gameText.tileFouls(fouls, state)}
+        </Figure>
+      </Touch>
+    );
+  },
+);
+
+const own = StyleSheet.create({
+  tile: {justifyContent: 'center', borderRadius: radius.md},
+  ringed: {boxShadow: `inset 0 0 0 3px ${palette.text}`},
+});

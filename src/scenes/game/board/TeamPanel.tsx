@@ -1,0 +1,88 @@
+import {Figure} from 'components/Figure';
+import {Icon} from 'components/Icon';
+import {Touch} from 'components/Touch';
+import {palette} from 'configuration/palette';
+import {MAX_PLAYERS} from 'core/game/limits';
+import {teamName, TEAMS, type Team} from 'core/game/model';
+import {rosterOf} from 'core/game/standing';
+import {useAppSelector} from 'data/redux/hooks';
+import {useLiveGame} from 'features/liveClock';
+import {gameText} from 'i18n/en/game';
+import {memo, useMemo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {radius} from 'theme/tokens';
+import {TILE_GAP, tileGrid, useLayout, type Box} from '../layout';
+import {styles} from '../styles';
+import {useBoardActions} from '../viewModel';
+import {PlayerTile} from './PlayerTile';
+import {TeamHead} from './TeamHead';
+import {TeamStatus} from './TeamStatus';
+
+const Contents = memo(({team}: {team: Team}): ReactElement => {
+  const layout = useLayout();
+  const {toggleSheet} = useBoardActions();
+  const name = useLiveGame(game => teamName(game, team));
+  const players = useLiveGame(game => game.players);
+  const roster = rosterOf({players}, team);
+  // Both teams share one grid, which keeps a place for adding a player.
+  const longest = Math.max(...TEAMS.map(of => rosterOf({players}, of).length));
+  const tiles = Math.min(MAX_PLAYERS, longest + 1);
+  const grid = useMemo(() => tileGrid(layout, tiles), [layout, tiles]);
+  return (
+    <>
+      <TeamHead team={team} />
+      <TeamStatus team={team} />
+      <View style={own.grid}>
+        {roster.map(player => (
+          <PlayerTile
+            key={player.id}
+            player={player}
+            teamName={name}
+            grid={grid}
+          />
+        ))}
+        {roster.length < MAX_PLAYERS && (
+          <Touch
+            aria-label={gameText.addPlayerTo(name)}
+            testID={`add-player-${team}`}
+            onAct={() => toggleSheet({name: 'player', team, playerId: null})}
+            style={[
+              own.add,
+              styles.centre,
+              {width: grid.width, height: grid.height},
+            ]}>
+            <Icon
+              name="plus"
+              size={grid.numberSize}
+              colour={palette.textMuted}
+            />
+            <Figure size={grid.foulsSize} style={styles.muted}>
+              {gameText.add}
+            </Figure>
+          </Touch>
+        )}
+      </View>
+    </>
+  );
+});
+
+export function TeamPanel({team, box}: {team: Team; box: Box}): ReactElement {
+  const covered = useAppSelector(state => state.board.sheet !== null);
+  // Under a sheet, out of reach of screen readers, and in a browser of the keyboard.
+  const outOfReach = {'aria-hidden': covered, inert: covered};
+  return (
+    <View {...outOfReach} style={[box, styles.team]}>
+      <Contents team={team} />
+    </View>
+  );
+}
+
+const own = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP},
+  add: {
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.tileEdge,
+  },
+});

@@ -1,0 +1,120 @@
+import {Figure} from 'components/Figure';
+import {Touch} from 'components/Touch';
+import {palette} from 'configuration/palette';
+import {readClocks} from 'core/game/clocks';
+import {teamName, type Team} from 'core/game/model';
+import {isInBonus, teamFouls, timeoutsLeft} from 'core/game/standing';
+import {timeoutAllowance} from 'core/rules/periods';
+import {useLiveGame, useTimed} from 'features/liveClock';
+import {gameText} from 'i18n/en/game';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {radius, space} from 'theme/tokens';
+import {toneFills, toneLabels} from 'theme/tones';
+import {teamStatusHeight, useLayout} from '../layout';
+import {styles} from '../styles';
+import {useBoardActions} from '../viewModel';
+
+/** More time-outs than this are shown as a number. */
+const MOST_PIPS = 4;
+
+function TeamFouls({team}: {team: Team}): ReactElement {
+  const {scale} = useLayout();
+  const name = useLiveGame(game => teamName(game, team));
+  const count = useLiveGame(game => teamFouls(game, team));
+  const bonus = useLiveGame(game => isInBonus(game, team));
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={gameText.teamFouls(name, count, bonus)}
+      style={own.fouls}>
+      <View style={styles.centre}>
+        <Figure size={19 * scale} testID={`team-fouls-${team}`}>
+          {count}
+        </Figure>
+        <Figure size={10 * scale} style={styles.muted}>
+          {gameText.fouls}
+        </Figure>
+      </View>
+      <View
+        testID={`bonus-${team}`}
+        style={[
+          own.lamp,
+          {width: 52 * scale, height: 20 * scale},
+          bonus && own.lit,
+        ]}>
+        {bonus && (
+          <Figure size={11 * scale} style={toneLabels.red}>
+            {gameText.bonus}
+          </Figure>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function TimeoutButton({team}: {team: Team}): ReactElement {
+  const {act} = useBoardActions();
+  const {scale} = useLayout();
+  const name = useLiveGame(game => teamName(game, team));
+  const allowed = useLiveGame(
+    game => timeoutAllowance(game.profileSnapshot, game.currentPeriod).count,
+  );
+  const left = useTimed((game, now) =>
+    timeoutsLeft(game, team, readClocks(game, now).gameMs),
+  );
+  const pip = {width: 9 * scale, height: 9 * scale};
+  return (
+    <Touch
+      aria-label={gameText.timeoutLabel(name, left)}
+      testID={`timeout-${team}`}
+      onAct={at => act({type: 'timeout', team}, at)}
+      style={[own.timeout, toneFills.plain, {width: 60 * scale}]}>
+      <Figure size={11 * scale}>{gameText.timeout}</Figure>
+      {allowed > MOST_PIPS || allowed === 0 ? (
+        <Figure size={13 * scale}>{left}</Figure>
+      ) : (
+        <View style={own.pips}>
+          {Array.from({length: allowed}, (_, at) => (
+            <View key={at} style={[own.pip, pip, at < left && own.unused]} />
+          ))}
+        </View>
+      )}
+    </Touch>
+  );
+}
+
+export function TeamStatus({team}: {team: Team}): ReactElement {
+  const height = teamStatusHeight(useLayout());
+  return (
+    <View style={[styles.row, {height}]}>
+      <TeamFouls team={team} />
+      <TimeoutButton team={team} />
+    </View>
+  );
+}
+
+const own = StyleSheet.create({
+  fouls: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 6,
+  },
+  lamp: {
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: palette.unlit,
+  },
+  lit: {backgroundColor: palette.digits, boxShadow: `0 0 8px ${palette.red}`},
+  timeout: {justifyContent: 'center', gap: 3, borderRadius: radius.md},
+  pips: {flexDirection: 'row', justifyContent: 'center', gap: space.xs},
+  pip: {
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.textMuted,
+  },
+  unused: {backgroundColor: palette.text, borderColor: palette.text},
+});

@@ -1,0 +1,71 @@
+import {useIsFocused} from '@react-navigation/native';
+import {ToastSlot} from 'components/Toast';
+import {useAppSelector} from 'data/redux/hooks';
+import {useLiveGame} from 'features/liveClock';
+import {useMemo, type ReactElement} from 'react';
+import {ScrollView, StatusBar, View} from 'react-native';
+import {useWindowFit} from 'theme/useWindowFit';
+import {Clocks} from './board/Clocks';
+import {Controls} from './board/Controls';
+import {CountdownBar} from './board/CountdownBar';
+import {CueFlash} from './board/CueFlash';
+import {HeaderStrip} from './board/HeaderStrip';
+import {TeamPanel} from './board/TeamPanel';
+import {boardLayout, LayoutContext} from './layout';
+import {Pad} from './pad';
+import {Sheets} from './sheets';
+import {styles} from './styles';
+import {useBackGuard} from './viewModel';
+
+/** On a shorter window the status bar's room goes to the controls. */
+const TALL_ENOUGH = 680;
+
+function Board(): ReactElement {
+  const {width, height, insets} = useWindowFit();
+  const layout = useMemo(() => boardLayout(width, height), [width, height]);
+  const swapped = useLiveGame(game => game.sidesSwapped);
+  const focused = useIsFocused();
+  const scrolls = layout.height > Math.ceil(height);
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+  };
+  const board = (
+    <View style={{width, height: layout.height}}>
+      <HeaderStrip />
+      <Clocks />
+      <CountdownBar />
+      <TeamPanel team="home" box={swapped ? layout.right : layout.left} />
+      <TeamPanel team="away" box={swapped ? layout.left : layout.right} />
+      <Sheets />
+      <Pad />
+      <Controls />
+      {focused && <ToastSlot style={layout.pad} />}
+    </View>
+  );
+  return (
+    <LayoutContext value={layout}>
+      <View style={[styles.ground, safeArea]}>
+        {focused && (
+          <StatusBar
+            hidden={height + insets.top + insets.bottom < TALL_ENOUGH}
+          />
+        )}
+        {scrolls ? (
+          <ScrollView keyboardShouldPersistTaps="handled">{board}</ScrollView>
+        ) : (
+          board
+        )}
+        <CueFlash />
+      </View>
+    </LayoutContext>
+  );
+}
+
+export function GameScene(): ReactElement | null {
+  const live = useAppSelector(state => state.live.game !== null);
+  useBackGuard();
+  return live ? <Board /> : null;
+}

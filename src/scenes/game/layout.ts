@@ -1,0 +1,170 @@
+import {createContext, useContext} from 'react';
+import {TARGET} from 'theme/tokens';
+
+export interface Box {
+  position: 'absolute';
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** Where each part of the game screen lies. Nothing moves until the window changes. */
+export interface BoardLayout {
+  landscape: boolean;
+  /** More than the window's height where that is too small for full-size targets. */
+  height: number;
+  gap: number;
+  /** How much larger than on a small phone labels can be. */
+  scale: number;
+  header: Box;
+  clocks: Box;
+  bar: Box;
+  left: Box;
+  right: Box;
+  /** Both team panels as one area, in portrait. */
+  teams: Box;
+  pad: Box;
+  resets: Box;
+  startStop: Box;
+}
+
+/** The gap between a team's tiles, and its border and padding. */
+export const TILE_GAP = 1.5;
+export const PANEL_INSET = 2.5;
+
+const teamHeight = (tileRows: number): number =>
+  (tileRows + 2) * (TARGET + TILE_GAP) - TILE_GAP + 2 * PANEL_INSET;
+
+const box = (
+  left: number,
+  top: number,
+  width: number,
+  height: number,
+): Box => ({
+  position: 'absolute',
+  left,
+  top,
+  width,
+  height,
+});
+
+/** A row's least height, and its share of what is left over. */
+type Row = readonly [least: number, share: number];
+
+/** Stacks rows down an area, which grows if they need it to. */
+function stack<Name extends string>(
+  area: Box,
+  gap: number,
+  rows: Record<Name, Row>,
+): Record<Name, Box> {
+  const entries = Object.entries<Row>(rows);
+  const needed = entries.reduce((sum, [, [least]]) => sum + least + gap, -gap);
+  const spare = Math.max(0, area.height - needed);
+  let top = area.top;
+  const boxes = entries.map(([name, [least, share]]) => {
+    const row = box(area.left, top, area.width, least + spare * share);
+    top += row.height + gap;
+    return [name, row];
+  });
+  return Object.fromEntries(boxes);
+}
+
+/** Cuts an area in two, side by side. */
+function split(area: Box, gap: number, firstWidth: number): [Box, Box] {
+  const {left, top, width, height} = area;
+  return [
+    box(left, top, firstWidth, height),
+    box(left + firstWidth + gap, top, width - firstWidth - gap, height),
+  ];
+}
+
+type Parts = Omit<BoardLayout, 'landscape' | 'height' | 'gap' | 'scale'>;
+
+function upright(area: Box, gap: number): Parts {
+  const {controls, ...rows} = stack(area, gap, {
+    header: [TARGET, 0.02],
+    clocks: [48, 0.24],
+    bar: [6, 0.02],
+    teams: [teamHeight(5), 0.44],
+    pad: [2 * TARGET + gap, 0.13],
+    controls: [TARGET, 0.15],
+  });
+  const [left, right] = split(rows.teams, gap, (area.width - gap) / 2);
+  const [resets, startStop] = split(controls, gap, area.width * 0.62);
+  return {...rows, left, right, resets, startStop};
+}
+
+function sideways(area: Box, gap: number): Parts {
+  const {header, teams, bar} = stack(area, gap, {
+    header: [TARGET, 0.03],
+    teams: [teamHeight(4), 0.94],
+    bar: [7, 0.03],
+  });
+  const middle = Math.max(area.width * 0.378, 5 * TARGET + 4 * gap);
+  const side = (area.width - middle) / 2 - gap;
+  const [left, rest] = split(teams, gap, side);
+  const [console, right] = split(rest, gap, middle);
+  const rows = stack(console, gap, {
+    clocks: [56, 0.4],
+    pad: [2 * TARGET + gap, 0.27],
+    resets: [TARGET, 0.13],
+    startStop: [TARGET, 0.2],
+  });
+  return {header, teams, bar, left, right, ...rows};
+}
+
+export function boardLayout(width: number, height: number): BoardLayout {
+  const landscape = width > height;
+  const [across, down] = landscape ? [640, 340] : [360, 600];
+  const room = Math.min(width / across, height / down);
+  const gap = room < 1.05 ? 3 : room < 1.5 ? 4 : 8;
+  const area = box(gap, gap, width - 2 * gap, height - 2 * gap);
+  const parts = (landscape ? sideways : upright)(area, gap);
+  const last = landscape ? parts.bar : parts.startStop;
+  return {
+    ...parts,
+    landscape,
+    gap,
+    height: Math.round(last.top + last.height + gap),
+    scale: Math.min(Math.max(room, 1), 1.7),
+  };
+}
+
+export interface TileGrid {
+  width: number;
+  height: number;
+  numberSize: number;
+  foulsSize: number;
+}
+
+export const teamHeadHeight = (panel: Box): number =>
+  Math.max(TARGET, (panel.height - 120) * 0.2);
+export const teamStatusHeight = (layout: BoardLayout): number =>
+  layout.scale > 1.4 ? TARGET * 1.4 : TARGET;
+
+/** With fewer players, tiles and numerals grow. */
+export function tileGrid(layout: BoardLayout, tiles: number): TileGrid {
+  const {left: panel, landscape} = layout;
+  const columns = tiles <= 8 ? 2 : landscape && tiles > 12 ? 4 : 3;
+  const rows = Math.max(3, Math.ceil(tiles / columns));
+  const above = teamHeadHeight(panel) + teamStatusHeight(layout) + 2 * TILE_GAP;
+  const share = (length: number, count: number): number =>
+    Math.floor(((length - 2 * PANEL_INSET + TILE_GAP) / count - TILE_GAP) * 8) /
+    8;
+  const width = share(panel.width, columns);
+  const height = share(panel.height - above, rows);
+  const side = Math.min(width, height);
+  return {
+    width,
+    height,
+    numberSize: Math.round(side * 0.43),
+    foulsSize: Math.round(Math.max(11, side * 0.22)),
+  };
+}
+
+export const LayoutContext = createContext<BoardLayout>(boardLayout(360, 640));
+
+export function useLayout(): BoardLayout {
+  return useContext(LayoutContext);
+}

@@ -1,0 +1,87 @@
+import {Key} from 'components/Key';
+import type {Points} from 'core/game/model';
+import {BENCH_FOULS, EDITION_RULES, type FoulKind} from 'core/rules/editions';
+import {useAppSelector} from 'data/redux/hooks';
+import {useLiveGame} from 'features/liveClock';
+import {FOUL_WORDS} from 'i18n/en/entries';
+import {gameText} from 'i18n/en/game';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {useLayout} from '../layout';
+import {styles} from '../styles';
+import {useBoardActions} from '../viewModel';
+
+const POINTS: Points[] = [1, 2, 3];
+
+export const Actions = memo((): ReactElement => {
+  const {actOnSelection, toggleSheet} = useBoardActions();
+  const {gap, scale, pad} = useLayout();
+  const edition = useLiveGame(game => game.profileSnapshot.edition);
+  const bench = useAppSelector(({board: {selection}}) =>
+    selection?.playerId === null ? selection.team : null,
+  );
+  const rarer = bench
+    ? BENCH_FOULS
+    : EDITION_RULES[edition].playerFouls.filter(kind => kind !== 'P');
+  const foul = (foulKind: FoulKind): void =>
+    actOnSelection(who => ({type: 'foul', ...who, foulKind}));
+  const row = [styles.row, styles.fill, {gap}];
+  const hintSize = Math.min(11 * scale, pad.width / 23);
+  return (
+    <>
+      <View style={row}>
+        {POINTS.map(points => (
+          <Key
+            key={points}
+            tone="white"
+            label={`+${points}`}
+            aria-label={gameText.pad.points(points)}
+            size={22 * scale}
+            testID={`points-${points}`}
+            onAct={() =>
+              actOnSelection(who => ({type: 'score', ...who, points}))
+            }
+          />
+        ))}
+        {bench ? (
+          <Key
+            label={gameText.addPlayer}
+            lines={2}
+            size={14 * scale}
+            testID="add-player"
+            onAct={() =>
+              toggleSheet({name: 'player', team: bench, playerId: null})
+            }
+          />
+        ) : (
+          <Key
+            tone="accent"
+            label={gameText.pad.foul}
+            aria-label={gameText.pad.personalFoul}
+            size={18 * scale}
+            testID="foul-P"
+            onAct={() => foul('P')}
+          />
+        )}
+      </View>
+      <View style={row}>
+        {rarer.map(kind => (
+          <Key
+            key={kind}
+            label={kind}
+            hint={
+              bench && kind === 'D'
+                ? gameText.pad.coachOut
+                : FOUL_WORDS[kind].hint
+            }
+            aria-label={`${kind}, ${FOUL_WORDS[kind].name}`}
+            size={17 * scale}
+            hintSize={hintSize}
+            testID={`foul-${kind}`}
+            onAct={() => foul(kind)}
+          />
+        ))}
+      </View>
+    </>
+  );
+});

@@ -1,0 +1,65 @@
+import {Figure} from 'components/Figure';
+import type {Game, GameEvent} from 'core/game/model';
+import {gameClockText} from 'core/game/clockText';
+import {latestEntries} from 'core/game/log';
+import {entryText} from 'i18n/en/entries';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {font, space} from 'theme/tokens';
+import {toneFills, toneLabels, type Tone} from 'theme/tones';
+import {useLayout} from '../layout';
+import {styles} from '../styles';
+
+export interface Message {
+  lead?: string;
+  text: string;
+  tone?: Tone;
+  testID?: string;
+}
+
+/** Resets come too often to be worth a line; the Undo button names them. */
+const worthALine = ({type}: GameEvent): boolean => type !== 'shotReset';
+
+/** The last entry, or the one `back` before it. */
+export function entryMessage(game: Game, back: number): Message | null {
+  const entry = latestEntries(game, back + 1, worthALine)[back];
+  return entry
+    ? {
+        lead: gameClockText(entry.gameClockMs),
+        text: entryText.describe(game, entry),
+      }
+    : null;
+}
+
+export function Line(props: Message & {children?: ReactNode}): ReactElement {
+  const {lead, text, tone, testID, children} = props;
+  const {scale} = useLayout();
+  return (
+    <View style={[own.line, styles.console, tone && toneFills[tone]]}>
+      {lead !== undefined && (
+        <Figure size={12 * scale} style={styles.muted}>
+          {lead}
+        </Figure>
+      )}
+      <Figure
+        size={13 * scale}
+        numberOfLines={2}
+        testID={testID}
+        style={[own.text, tone && toneLabels[tone]]}>
+        {text}
+      </Figure>
+      {children}
+    </View>
+  );
+}
+
+const own = StyleSheet.create({
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.sm,
+  },
+  text: {flex: 1, textAlign: 'left', fontFamily: font.extraBold},
+});

@@ -1,0 +1,66 @@
+import {Choice} from 'components/Choice';
+import {Text} from 'components/Text';
+import {isPeriodOver} from 'core/game/clocks';
+import {teamName, TEAMS, type Walkover} from 'core/game/model';
+import {finalScore} from 'core/game/standing';
+import {periodLabel} from 'core/rules/periods';
+import {useLiveGame} from 'features/liveClock';
+import {gameText} from 'i18n/en/game';
+import {useState, type ReactElement} from 'react';
+import {useBoardActions, useFinish} from '../viewModel';
+import {Sheet} from './Sheet';
+
+export function EndPeriodSheet(): ReactElement {
+  const {act, closeSheet} = useBoardActions();
+  const over = useLiveGame(isPeriodOver);
+  const period = useLiveGame(game =>
+    periodLabel(game.profileSnapshot, game.currentPeriod),
+  );
+  const end = (): void => {
+    if (!over) {
+      act({type: 'endPeriod'});
+    }
+    closeSheet();
+  };
+  return (
+    <Sheet
+      title={gameText.endPeriod}
+      action={{label: gameText.end, onPress: end}}>
+      <Text variant="heading">{gameText.endPeriodQuestion(period)}</Text>
+    </Sheet>
+  );
+}
+
+const WALKOVERS = (['forfeit', 'default'] as const).flatMap(kind =>
+  TEAMS.map((loser): Walkover => ({kind, loser})),
+);
+
+export function EndGameSheet(): ReactElement {
+  const finish = useFinish();
+  const game = useLiveGame(live => live);
+  const [chosen, choose] = useState(-1);
+  const walkover = WALKOVERS[chosen];
+  const score = finalScore({...game, walkover: walkover ?? null});
+  const options = WALKOVERS.map(({kind, loser}, value) => ({
+    value,
+    label: gameText.result.walkover(teamName(game, loser), kind),
+    testID: `${kind}-${loser}`,
+  }));
+  return (
+    <Sheet
+      title={gameText.menuItems.endGame}
+      action={{label: gameText.pad.finish, onPress: () => finish(walkover)}}
+      more={
+        <Text variant="heading" testID="final-score">
+          {`${game.homeName} ${score.home} – ${score.away} ${game.awayName}`}
+        </Text>
+      }>
+      <Choice
+        label={gameText.result.label}
+        options={[{value: -1, label: gameText.result.asItStands}, ...options]}
+        value={chosen}
+        onChange={choose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,90 @@
+import {Text} from 'components/Text';
+import {findEntry} from 'core/game/log';
+import type {GameEvent} from 'core/game/model';
+import {useAppDispatch} from 'data/redux/hooks';
+import {send} from 'data/redux/live/thunks';
+import {EntryFields} from 'features/gameLog/EntryFields';
+import {EntryList} from 'features/gameLog/EntryList';
+import {
+  useEntryForm,
+  type EntryFormOptions,
+} from 'features/gameLog/useEntryForm';
+import {useLiveGame} from 'features/liveClock';
+import {commonText} from 'i18n/en/common';
+import {entryText} from 'i18n/en/entries';
+import {logText} from 'i18n/en/log';
+import {useCallback, useState, type ReactElement} from 'react';
+import {useLayout} from '../layout';
+import {useBoardActions} from '../viewModel';
+import {Pane} from './Sheet';
+
+const LATE_ENTRY = 'late';
+
+function Editor(options: EntryFormOptions): ReactElement {
+  const {landscape, teams, right} = useLayout();
+  const form = useEntryForm(options);
+  const {game, subject, onDone} = options;
+  const title =
+    typeof subject === 'string'
+      ? logText.insertTitle
+      : entryText.brief(game, subject);
+  return (
+    <Pane
+      box={landscape ? right : teams}
+      title={title}
+      onClose={onDone}
+      action={{label: commonText.save, onPress: form.save}}>
+      <EntryFields form={form} />
+    </Pane>
+  );
+}
+
+export function LogSheet(): ReactElement {
+  const dispatch = useAppDispatch();
+  const {closeSheet} = useBoardActions();
+  const {landscape, teams, left, right} = useLayout();
+  const game = useLiveGame(live => live);
+  const [editing, setEditing] = useState<string | null>(null);
+  const choose = useCallback(({id}: GameEvent) => setEditing(id), []);
+  const insert = {
+    label: logText.insert,
+    icon: 'plus',
+    tone: 'plain',
+    testID: 'insert-entry',
+    onPress: () => setEditing(LATE_ENTRY),
+  } as const;
+  return (
+    <>
+      <Pane
+        fixed
+        hidden={!landscape && editing !== null}
+        box={landscape ? left : teams}
+        title={logText.title}
+        onClose={editing === null ? closeSheet : undefined}
+        action={landscape ? undefined : insert}>
+        <EntryList
+          game={game}
+          chosenId={editing ?? undefined}
+          onChoose={choose}
+        />
+      </Pane>
+      {editing !== null ? (
+        <Editor
+          key={editing}
+          game={game}
+          subject={findEntry(game, editing) ?? 'score'}
+          run={command => dispatch(send(command))}
+          onDone={() => setEditing(null)}
+        />
+      ) : (
+        landscape && (
+          <Pane box={right} action={insert}>
+            <Text variant="small" colour="muted">
+              {logText.hint}
+            </Text>
+          </Pane>
+        )
+      )}
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import {Button} from 'components/Button';
+import {useGate} from 'features/access';
+import {useAppNavigation} from 'features/navigation/routes';
+import {gameText} from 'i18n/en/game';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {space} from 'theme/tokens';
+import {useLayout} from '../layout';
+import {styles} from '../styles';
+import {useBoardActions} from '../viewModel';
+import {Sheet} from './Sheet';
+
+const text = gameText.menuItems;
+
+/** Two to a row where the sheet is wide, so that the whole menu shows at once. */
+function Pair({children}: {children: ReactNode}): ReactElement {
+  const {landscape} = useLayout();
+  return (
+    <View style={[!landscape && styles.row, {gap: space.sm}]}>{children}</View>
+  );
+}
+
+export function MenuSheet(): ReactElement {
+  const {act, toggleSheet, closeSheet} = useBoardActions();
+  const navigation = useAppNavigation();
+  const gate = useGate();
+  const style = useLayout().landscape ? null : styles.fill;
+  const leaving = (
+    <>
+      <Pair>
+        <Button
+          style={style}
+          icon="file-pdf-box"
+          label={text.export}
+          testID="export-report"
+          onPress={() => gate('report', closeSheet)}
+        />
+        <Button
+          style={style}
+          icon="home"
+          label={text.home}
+          testID="go-home"
+          onPress={() => {
+            closeSheet();
+            navigation.popTo('Home');
+          }}
+        />
+      </Pair>
+      <Button
+        tone="accent"
+        icon="flag-checkered"
+        label={text.endGame}
+        testID="end-game"
+        onPress={() => toggleSheet({name: 'endGame'})}
+      />
+    </>
+  );
+  return (
+    <Sheet title={gameText.menu} more={leaving}>
+      <Pair>
+        <Button
+          style={style}
+          icon="account-edit"
+          label={text.players}
+          testID="edit-players"
+          onPress={() => toggleSheet({name: 'players'})}
+        />
+        <Button
+          style={style}
+          icon="timer-edit-outline"
+          label={gameText.pad.editClocks}
+          onPress={() => toggleSheet({name: 'clocks'})}
+        />
+      </Pair>
+      <Pair>
+        <Button
+          style={style}
+          icon="swap-horizontal"
+          label={text.swapSides}
+          testID="swap-sides"
+          onPress={() => {
+            act({type: 'swapSides'});
+            closeSheet();
+          }}
+        />
+        <Button
+          style={style}
+          icon="clipboard-arrow-right-outline"
+          label={text.takeOver}
+          testID="take-over"
+          onPress={() => toggleSheet({name: 'takeover'})}
+        />
+      </Pair>
+    </Sheet>
+  );
+}

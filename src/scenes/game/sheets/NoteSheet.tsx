@@ -1,0 +1,63 @@
+import {Field} from 'components/Field';
+import {Text} from 'components/Text';
+import {readClocks} from 'core/game/clocks';
+import type {Refusal} from 'core/game/commands/types';
+import {useAppStore, useServices} from 'data/redux/hooks';
+import {send} from 'data/redux/live/thunks';
+import {liveGameOf, useLiveGame} from 'features/liveClock';
+import {commonText} from 'i18n/en/common';
+import {entryText} from 'i18n/en/entries';
+import {gameText} from 'i18n/en/game';
+import {refusalText} from 'i18n/en/refusals';
+import {useState, type ReactElement} from 'react';
+import {useBoardActions} from '../viewModel';
+import {Sheet} from './Sheet';
+
+interface Props {
+  note: string;
+  setNote(note: string): void;
+}
+
+export function NoteSheet({note, setNote}: Props): ReactElement {
+  const store = useAppStore();
+  const {time} = useServices();
+  const {closeSheet} = useBoardActions();
+  const [refusal, setRefusal] = useState<Refusal | null>(null);
+  const [openedAt] = useState(() => {
+    const game = liveGameOf(store.getState());
+    const {gameMs} = readClocks(game, time.read().mono);
+    return {period: game.currentPeriod, gameClockMs: gameMs};
+  });
+  const stamp = useLiveGame(game => entryText.stamp(game, openedAt));
+
+  function save(): void {
+    const refused = store.dispatch(send({type: 'incident', note, openedAt}));
+    setRefusal(refused);
+    if (!refused) {
+      setNote('');
+      closeSheet();
+    }
+  }
+
+  return (
+    <Sheet
+      title={gameText.note}
+      action={{label: commonText.save, onPress: save}}
+      more={
+        <Text variant="small" colour="muted">
+          {gameText.noteStamp(stamp)}
+        </Text>
+      }>
+      <Field
+        multiline
+        autoFocus
+        numberOfLines={5}
+        label={gameText.noteField}
+        testID="incident-note"
+        value={note}
+        error={refusal && refusalText[refusal]}
+        onChangeText={setNote}
+      />
+    </Sheet>
+  );
+}

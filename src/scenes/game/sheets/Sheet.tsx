@@ -1,0 +1,109 @@
+import {Button, type ButtonProps} from 'components/Button';
+import {Figure} from 'components/Figure';
+import {palette} from 'configuration/palette';
+import {commonText} from 'i18n/en/common';
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {radius, space, TARGET} from 'theme/tokens';
+import {PANEL_INSET, useLayout, type Box} from '../layout';
+import {styles} from '../styles';
+import {useBoardActions} from '../viewModel';
+
+interface PaneProps {
+  box: Box;
+  title?: string;
+  onClose?(): void;
+  /** At the top, where the keyboard cannot cover it. */
+  action?: ButtonProps;
+  /** For content that scrolls itself. */
+  fixed?: boolean;
+  hidden?: boolean;
+  children: ReactNode;
+}
+
+/** Lies over a team panel, and never over the clocks, Start/Stop or Undo. */
+export function Pane(props: PaneProps): ReactElement {
+  const {box, title, onClose, action, fixed, hidden, children} = props;
+  return (
+    <View style={[box, own.pane, hidden && styles.hidden]}>
+      {(title !== undefined || action) && (
+        <View style={own.head}>
+          {onClose && (
+            <Button
+              iconOnly
+              icon="close"
+              label={commonText.close}
+              testID="cancel"
+              onPress={onClose}
+            />
+          )}
+          <Figure
+            size={16}
+            role={title ? 'heading' : undefined}
+            style={[styles.fill, styles.leftText]}>
+            {title}
+          </Figure>
+          {action && <Button tone="accent" testID="confirm" {...action} />}
+        </View>
+      )}
+      {fixed ? (
+        children
+      ) : (
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={own.content}>
+          {children}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  action?: ButtonProps;
+  children: ReactNode;
+  /** Follows the children in portrait, and takes the other team's place sideways. */
+  more?: ReactNode;
+}
+
+export function Sheet(props: SheetProps): ReactElement {
+  const {title, action, children, more} = props;
+  const {landscape, teams, left, right} = useLayout();
+  const {closeSheet} = useBoardActions();
+  return landscape ? (
+    <>
+      <Pane box={left} title={title} onClose={closeSheet}>
+        {children}
+      </Pane>
+      <Pane box={right} action={action}>
+        {more}
+      </Pane>
+    </>
+  ) : (
+    <Pane box={teams} title={title} onClose={closeSheet} action={action}>
+      {children}
+      {more}
+    </Pane>
+  );
+}
+
+const own = StyleSheet.create({
+  pane: {
+    overflow: 'hidden',
+    borderRadius: radius.md + PANEL_INSET,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    backgroundColor: palette.panel,
+  },
+  head: {
+    minHeight: TARGET + space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.xs,
+    paddingTop: space.xs,
+  },
+  content: {gap: space.sm, padding: space.xs, paddingTop: space.sm},
+});

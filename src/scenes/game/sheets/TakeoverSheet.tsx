@@ -1,0 +1,91 @@
+import {Chip} from 'components/Chip';
+import {Field} from 'components/Field';
+import {Notice} from 'components/Notice';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {teamName, TEAMS} from 'core/game/model';
+import {rosterOf} from 'core/game/standing';
+import {PeriodPicker} from 'features/gameLog/PeriodPicker';
+import {useLiveGame} from 'features/liveClock';
+import {commonText} from 'i18n/en/common';
+import {gameText} from 'i18n/en/game';
+import {Fragment, type ReactElement} from 'react';
+import {useBoardActions} from '../viewModel';
+import {Sheet} from './Sheet';
+import {useTakeover, type Count} from './useTakeover';
+
+const COUNTS: Count[] = ['points', 'fouls', 'timeouts'];
+const OVERTIMES_OFFERED = 2;
+const text = gameText.takeover;
+
+export function TakeoverSheet(): ReactElement {
+  const game = useLiveGame(live => live);
+  const form = useTakeover(game, useBoardActions().closeSheet);
+  const profile = game.profileSnapshot;
+
+  const playerFouls = TEAMS.map(team => (
+    <Fragment key={team}>
+      <Text variant="label" colour="muted">
+        {text.playerFouls(teamName(game, team))}
+      </Text>
+      <Row wrap>
+        {rosterOf(game, team).map(({id, number}) => (
+          <Chip
+            key={id}
+            label={text.playerCount(number, form.playerFouls[id] ?? 0)}
+            testID={`takeover-player-${team}-${number}`}
+            onPress={() => form.countFoul(id)}
+          />
+        ))}
+      </Row>
+    </Fragment>
+  ));
+
+  return (
+    <Sheet
+      title={gameText.menuItems.takeOver}
+      action={{label: gameText.clocks.set, onPress: form.confirm}}
+      more={
+        game.players.length > 0 ? (
+          playerFouls
+        ) : (
+          <Notice message={text.noPlayers} />
+        )
+      }>
+      {form.error !== null && (
+        <Notice problem message={form.error} testID="takeover-error" />
+      )}
+      <PeriodPicker
+        profile={profile}
+        first={game.currentPeriod}
+        last={Math.max(game.currentPeriod, profile.periods + OVERTIMES_OFFERED)}
+        value={form.period}
+        onChange={form.setPeriod}
+      />
+      <Field
+        label={gameText.clocks.game}
+        placeholder={form.defaults.clock}
+        keyboardType="numbers-and-punctuation"
+        testID="takeover-clock"
+        value={form.clock}
+        onChangeText={form.setClock}
+      />
+      {COUNTS.map(count => (
+        <Row key={count}>
+          {TEAMS.map(team => (
+            <Field
+              grow
+              key={team}
+              label={text[count](commonText.teams[team])}
+              placeholder={String(form.defaults[team][count])}
+              inputMode="numeric"
+              testID={`takeover-${count}-${team}`}
+              value={form.typed[`${team}-${count}`] ?? ''}
+              onChangeText={typed => form.type(team, count, typed)}
+            />
+          ))}
+        </Row>
+      ))}
+    </Sheet>
+  );
+}

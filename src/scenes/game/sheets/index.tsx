@@ -1,0 +1,37 @@
+import {useAppSelector} from 'data/redux/hooks';
+import {useState, type ReactElement} from 'react';
+import {ClocksSheet} from './ClocksSheet';
+import {EndGameSheet, EndPeriodSheet} from './EndSheets';
+import {LogSheet} from './LogSheet';
+import {MenuSheet} from './MenuSheet';
+import {NoteSheet} from './NoteSheet';
+import {PlayerSheet, PlayersSheet} from './PlayerSheets';
+import {TakeoverSheet} from './TakeoverSheet';
+
+export function Sheets(): ReactElement | null {
+  const sheet = useAppSelector(state => state.board.sheet);
+  // Kept here, so that play can interrupt a note without losing it.
+  const [note, setNote] = useState('');
+  switch (sheet?.name) {
+    case 'menu':
+      return <MenuSheet />;
+    case 'log':
+      return <LogSheet />;
+    case 'clocks':
+      return <ClocksSheet />;
+    case 'note':
+      return <NoteSheet note={note} setNote={setNote} />;
+    case 'takeover':
+      return <TakeoverSheet />;
+    case 'players':
+      return <PlayersSheet />;
+    case 'player':
+      return <PlayerSheet team={sheet.team} playerId={sheet.playerId} />;
+    case 'endPeriod':
+      return <EndPeriodSheet />;
+    case 'endGame':
+      return <EndGameSheet />;
+    case undefined:
+      return null;
+  }
+}

@@ -1,0 +1,44 @@
+import {palette} from 'configuration/palette';
+import {StyleSheet} from 'react-native';
+import {font, radius, space, TARGET} from 'theme/tokens';
+import {PANEL_INSET, TILE_GAP} from './layout';
+
+/** What several parts of the game screen share. */
+export const styles = StyleSheet.create({
+  ground: {flex: 1, backgroundColor: palette.page},
+  row: {flexDirection: 'row'},
+  fill: {flex: 1},
+  hidden: {display: 'none'},
+  centre: {alignItems: 'center', justifyContent: 'center'},
+  muted: {color: palette.textMuted, fontFamily: font.extraBold},
+  leftText: {textAlign: 'left'},
+  console: {
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: palette.tileEdge,
+    backgroundColor: palette.console,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.lg,
+    backgroundColor: palette.console,
+    boxShadow: `inset 0 0 0 1px ${palette.redEdge}, 0 0 8px ${palette.glow}`,
+  },
+  headerControl: {
+    minWidth: TARGET,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  team: {
+    gap: TILE_GAP,
+    padding: PANEL_INSET - 1,
+    borderRadius: radius.md + PANEL_INSET,
+    borderWidth: 1,
+    borderColor: palette.redEdge,
+    backgroundColor: palette.panel,
+  },
+});

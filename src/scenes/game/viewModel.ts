@@ -1,0 +1,88 @@
+import {usePreventRemove} from '@react-navigation/native';
+import {hideToast, showToast} from 'components/Toast';
+import type {Command} from 'core/game/commands/types';
+import type {Walkover} from 'core/game/model';
+import {selected, sheetShown} from 'data/redux/board';
+import type {Selection, Sheet} from 'data/redux/board';
+import {useAppStore} from 'data/redux/hooks';
+import {send} from 'data/redux/live/thunks';
+import {liveGameOf} from 'features/liveClock';
+import {useAppNavigation} from 'features/navigation/routes';
+import {refusalText} from 'i18n/en/refusals';
+import {useMemo} from 'react';
+
+export interface BoardActions {
+  /** Plays a command, and toasts a refusal. */
+  act(command: Command, eventTimestamp?: number): void;
+  /** Plays a command for the chosen player or bench, and lets them go. */
+  actOnSelection(command: (selection: Selection) => Command): void;
+  /** Chooses a player or a bench; a second tap lets them go. */
+  select(selection: Selection): void;
+  /** Opens a sheet; asked for again, closes it. */
+  toggleSheet(sheet: Sheet): void;
+  closeSheet(): void;
+}
+
+export function useBoardActions(): BoardActions {
+  const store = useAppStore();
+  return useMemo(() => {
+    const {dispatch, getState} = store;
+    const act: BoardActions['act'] = (command, eventTimestamp) => {
+      const refusal = dispatch(send(command, eventTimestamp));
+      if (refusal) {
+        // The toast lies where a chosen player's actions would be.
+        if (getState().board.selection) {
+          dispatch(selected(null));
+        }
+        showToast(refusalText[refusal]);
+      }
+    };
+    return {
+      act,
+      actOnSelection(command) {
+        const {selection} = getState().board;
+        if (selection) {
+          act(command(selection));
+          dispatch(selected(null));
+        }
+      },
+      select({team, playerId}) {
+        const current = getState().board.selection;
+        const again = current?.team === team && current.playerId === playerId;
+        hideToast();
+        dispatch(selected(again ? null : {team, playerId}));
+      },
+      toggleSheet: sheet =>
+        dispatch(
+          sheetShown(
+            getState().board.sheet?.name === sheet.name ? null : sheet,
+          ),
+        ),
+      closeSheet: () => dispatch(sheetShown(null)),
+    };
+  }, [store]);
+}
+
+export function useFinish(): (walkover?: Walkover) => void {
+  const store = useAppStore();
+  const navigation = useAppNavigation();
+  return walkover => {
+    const gameId = liveGameOf(store.getState()).id;
+    store.dispatch(send({type: 'finish', walkover}));
+    navigation.replace('Summary', {gameId});
+  };
+}
+
+/** The system's Back closes a sheet or opens the menu, and never leaves the game. */
+export function useBackGuard(): void {
+  const store = useAppStore();
+  const navigation = useAppNavigation();
+  usePreventRemove(true, ({data: {action}}) => {
+    if (action.type === 'GO_BACK' || action.type === 'POP') {
+      const open = store.getState().board.sheet !== null;
+      store.dispatch(sheetShown(open ? null : {name: 'menu'}));
+    } else {
+      navigation.dispatch(action);
+    }
+  });
+}

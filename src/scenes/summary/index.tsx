@@ -1,0 +1,98 @@
+import {Button} from 'components/Button';
+import {Columns} from 'components/Columns';
+import {Notice} from 'components/Notice';
+import {Row} from 'components/Row';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {TEAMS} from 'core/game/model';
+import {useGate} from 'features/access';
+import type {SceneProps} from 'features/navigation/routes';
+import {StorageNotices} from 'features/storageNotices';
+import {commonText} from 'i18n/en/common';
+import {summaryText} from 'i18n/en/summary';
+import {useState, type ReactElement} from 'react';
+import {Editor, type Editing} from './editors';
+import {Incidents} from './Incidents';
+import {Result} from './Result';
+import {TeamBox} from './TeamBox';
+import {useSummary} from './viewModel';
+
+export function SummaryScene(props: SceneProps<'Summary'>): ReactElement {
+  const {route, navigation} = props;
+  const {game, loading, run, reopen} = useSummary(route.params.gameId);
+  const gate = useGate();
+  const [editing, edit] = useState<Editing | null>(null);
+  if (!game) {
+    return (
+      <Screen title={summaryText.title}>
+        <StorageNotices />
+        {loading ? (
+          <Text colour="muted">{commonText.loading}</Text>
+        ) : (
+          <Notice message={summaryText.missing} />
+        )}
+      </Screen>
+    );
+  }
+  const footer = (
+    <Button
+      grow
+      tone="accent"
+      icon="file-pdf-box"
+      label={summaryText.export}
+      testID="export-report"
+      onPress={() => gate('report', () => {})}
+    />
+  );
+  return (
+    <Screen title={summaryText.title} footer={footer}>
+      <StorageNotices />
+      <Result game={game} />
+      <Row wrap>
+        <Button
+          grow
+          icon="format-list-bulleted"
+          label={summaryText.log}
+          testID="open-log"
+          onPress={() => navigation.navigate('Log')}
+        />
+        <Button
+          grow
+          icon="pencil"
+          label={summaryText.rename}
+          testID="rename-teams"
+          onPress={() => edit({kind: 'teams'})}
+        />
+        <Button
+          grow
+          icon="restore"
+          label={summaryText.reopen}
+          testID="reopen-game"
+          onPress={reopen}
+        />
+      </Row>
+      <Columns>
+        {TEAMS.map(team => (
+          <TeamBox
+            key={team}
+            game={game}
+            team={team}
+            onEdit={player => edit({kind: 'player', team, player})}
+          />
+        ))}
+      </Columns>
+      <Incidents
+        game={game}
+        onEdit={subject => edit({kind: 'entry', subject})}
+      />
+      {editing && (
+        <Editor
+          editing={editing}
+          game={game}
+          run={run}
+          onDone={() => edit(null)}
+        />
+      )}
+    </Screen>
+  );
+}

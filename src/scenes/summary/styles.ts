@@ -1,0 +1,18 @@
+import {palette} from 'configuration/palette';
+import {StyleSheet} from 'react-native';
+import {opacity, space, TARGET} from 'theme/tokens';
+
+export const styles = StyleSheet.create({
+  fill: {flex: 1},
+  table: {gap: 0},
+  tableRow: {borderTopWidth: 1, borderTopColor: palette.tileEdge},
+  playerRow: {minHeight: TARGET},
+  periodRow: {paddingVertical: space.xs},
+  periods: {flexGrow: 1},
+  rowName: {width: 96},
+  cell: {minWidth: 34, flexGrow: 1, flexBasis: 0, textAlign: 'center'},
+  number: {minWidth: 28},
+  points: {minWidth: 36, textAlign: 'right'},
+  fouls: {width: '38%', textAlign: 'right'},
+  pressed: {opacity: opacity.pressed},
+});

@@ -1,0 +1,42 @@
+import {showToast} from 'components/Toast';
+import type {Command, Refusal} from 'core/game/commands/types';
+import type {Game} from 'core/game/model';
+import {amendOpenGame, reopenGame} from 'data/redux/games/amend';
+import {loadGame} from 'data/redux/games/archive';
+import {gameOpened} from 'data/redux/games/slice';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {useAppNavigation} from 'features/navigation/routes';
+import {summaryText} from 'i18n/en/summary';
+import {useEffect, useState} from 'react';
+
+export interface SummaryModel {
+  game: Game | null;
+  loading: boolean;
+  run(command: Command): Refusal | null;
+  reopen(): void;
+}
+
+export function useSummary(gameId: string): SummaryModel {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const open = useAppSelector(state => state.games.open);
+  const [loading, setLoading] = useState(true);
+  useEffect(() => {
+    void dispatch(loadGame(gameId)).then(game => {
+      dispatch(gameOpened(game));
+      setLoading(false);
+    });
+  }, [dispatch, gameId]);
+  return {
+    game: open?.id === gameId && !loading ? open : null,
+    loading,
+    run: command => dispatch(amendOpenGame(command)),
+    reopen() {
+      if (dispatch(reopenGame())) {
+        navigation.reset({routes: [{name: 'Home'}, {name: 'Game'}]});
+      } else {
+        showToast(summaryText.otherGameLive);
+      }
+    },
+  };
+}
