@@ -49,14 +49,17 @@ function unite<T extends Part>(
 const inIdOrder = (a: Part, b: Part): number => (a.id < b.id ? -1 : 1);
 
 function detailsOf(game: Game) {
-  const {competition, venue, referee, detailsUpdatedAt: updatedAt} = game;
-  return {competition, venue, referee, updatedAt};
+  const {homeName, awayName, competition, venue, referee} = game;
+  const updatedAt = game.detailsUpdatedAt;
+  return {homeName, awayName, competition, venue, referee, updatedAt};
 }
 
 /** The game's own fields, with those that have another stamp blanked. */
 function resultOf(game: Game): Game {
   return {
     ...withoutAnchors(game),
+    homeName: '',
+    awayName: '',
     competition: '',
     venue: '',
     referee: '',
