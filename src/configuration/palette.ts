@@ -14,6 +14,8 @@ export const palette = {
   textError: '#FFB4B8',
   /** Labels on amber, green, white and bright red. */
   ink: '#111111',
+  /** The report's page, and the signature pad. */
+  paper: '#FFFFFF',
   digits: '#FF2D2D',
   green: '#17D42F',
   greenEdge: '#40F15A',

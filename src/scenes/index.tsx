@@ -12,9 +12,12 @@ import {useWindowFit} from 'theme/useWindowFit';
 import {GameScene} from './game';
 import {HomeScene} from './home';
 import {PaywallScene} from './paywall';
+import {ProfileEditorScene} from './profileEditor';
+import {ProfilesScene} from './profiles';
 import {SettingsScene} from './settings';
 import {LogScene} from './log';
 import {SetupScene} from './setup';
+import {StatisticsScene} from './statistics';
 import {SummaryScene} from './summary';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -57,6 +60,9 @@ export function Scenes(): ReactElement {
           <Stack.Screen name="Home" component={HomeScene} />
           <Stack.Screen name="Setup" component={SetupScene} />
           <Stack.Screen name="Settings" component={SettingsScene} />
+          <Stack.Screen name="Profiles" component={ProfilesScene} />
+          <Stack.Screen name="ProfileEditor" component={ProfileEditorScene} />
+          <Stack.Screen name="Statistics" component={StatisticsScene} />
           <Stack.Screen name="Paywall" component={PaywallScene} />
           <Stack.Screen
             name="Game"

@@ -4,6 +4,7 @@ import {billing} from './billing';
 import {vibrator} from './haptics';
 import {queued} from './haptics/queue';
 import {lifecycle} from './lifecycle';
+import {sharing} from './sharing';
 import {storage} from './storage';
 import {time} from './time';
 import type {Services} from './types';
@@ -16,4 +17,5 @@ export const services: Services = {
   lifecycle,
   keepAwake,
   billing,
+  sharing,
 };

@@ -1,7 +1,9 @@
 import type {Billing} from './billing/types';
 import type {GameServices} from './gameServices';
+import type {Sharing} from './sharing/types';
 
 /** All that the phone app asks of its device. */
 export interface Services extends GameServices {
   billing: Billing;
+  sharing: Sharing;
 }

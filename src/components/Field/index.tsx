@@ -1,11 +1,12 @@
 import {Text} from 'components/Text';
 import {palette} from 'configuration/palette';
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {font, radius, space, TARGET, textSize} from 'theme/tokens';
 import {toneFills} from 'theme/tones';
 
 interface Props extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   hint?: string;
   error?: string | null;

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {Feature} from 'core/access/gates';
+import type {RuleProfile} from 'core/rules/profile';
 
 export type Routes = {
   Home: undefined;
@@ -16,8 +17,8 @@ export type Routes = {
   Statistics: undefined;
   Settings: undefined;
   Profiles: undefined;
-  /** Edits the profile with that id, or a copy of it. */
-  ProfileEditor: {profileId: string; copy: boolean};
+  /** Edits the profile, or a copy of it. */
+  ProfileEditor: {profile: RuleProfile; copy: boolean};
 
   Study: undefined;
 };

@@ -4,6 +4,7 @@ const PARTS: Record<string, string> = {
   live: 'The live game',
   game: 'A finished game',
   card: 'Part of the list of games',
+  digest: 'Part of the statistics',
   profiles: 'The list of rule profiles',
   settings: 'The record of your settings',
   signature: 'Your signature',

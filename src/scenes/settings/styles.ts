@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     aspectRatio: PAD.width / PAD.height,
     overflow: 'hidden',
     borderRadius: radius.md,
-    backgroundColor: palette.text,
+    backgroundColor: palette.paper,
   },
   ink: {position: 'absolute', inset: 0, pointerEvents: 'none'},
   line: {

@@ -1,6 +1,7 @@
 import {cardOf, gameCardSchema, type GameCard} from 'core/game/card';
 import type {Game} from 'core/game/model';
 import {packedGameSchema, packGame} from 'core/game/packing';
+import {digestOf} from 'core/report/digest';
 import type {Read} from 'services/storage/vault';
 import type {GameThunk} from '../gameStore';
 import {liveCleared} from '../live/slice';
@@ -16,6 +17,7 @@ import {
 
 const CARD = 'card/';
 const gameKey = (id: string): string => `game/${id}`;
+export const digestKey = (id: string): string => `digest/${id}`;
 // The date is in the key, so that the list can be put in order without reading it.
 const cardKey = ({id, createdAt}: GameRef): string =>
   `${CARD}${createdAt}/${id}`;
@@ -36,15 +38,17 @@ export const saveGame =
   (dispatch, _, {vault}) => {
     vault.write(gameKey(game.id), packGame(game));
     vault.write(cardKey(game), JSON.stringify(cardOf(game)));
+    vault.write(digestKey(game.id), JSON.stringify(digestOf(game)));
     dispatch(gameSaved({game, origin}));
   };
 
-const removeCard =
+const unlist =
   (id: string): GameThunk =>
   (_, getState, {vault}) => {
     const ref = getState().games.index.find(listed => listed.id === id);
     if (ref) {
       vault.remove(cardKey(ref));
+      vault.remove(digestKey(id));
     }
   };
 
@@ -53,7 +57,7 @@ export const readGame =
   async (dispatch, _, {vault}) => {
     const read = await vault.read(gameKey(id), packedGameSchema);
     if (read.status === 'damaged') {
-      dispatch(removeCard(id));
+      dispatch(unlist(id));
       dispatch(gameLost({id}));
     }
     return read;
@@ -102,6 +106,6 @@ export const deleteGame =
       dispatch(liveCleared());
     }
     vault.remove(gameKey(id));
-    dispatch(removeCard(id));
+    dispatch(unlist(id));
     dispatch(gameDeleted({id, origin}));
   };

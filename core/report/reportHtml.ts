@@ -1,0 +1,88 @@
+import type {Game, GameEvent} from '../game/model';
+import {boxScoreOf, type BoxScore} from './boxScore';
+import {markup, typed, type Markup} from './markup';
+import {scoreSection, teamFoulSection} from './periodTables';
+import {inkBox, signatureSchema, type Signature} from './signature';
+import {STYLE_SHEET} from './styleSheet';
+import {playerSection} from './teamTables';
+import type {ReportWords} from './words';
+
+/** Pad units. A signature smaller than this is not blown up to fill the line. */
+const MIN_INK_HEIGHT = 100;
+const PEN_SHARE = 1 / 50;
+/** The room above the referee line, width to height. */
+const LINE_SHAPE = 3.75;
+
+function heading(game: Game, box: BoxScore, words: ReportWords): Markup {
+  const facts = [
+    [words.date, words.dateOf(game)],
+    [words.rules, words.rulesOf(game)],
+    [words.competition, game.competition],
+    [words.venue, game.venue],
+  ] as const;
+  return markup`<header><h1>${words.title}</h1>
+    <div class="result"><div>${typed(box.home.name)}</div>
+      <span>${box.home.result} – ${box.away.result}</span>
+      <div>${typed(box.away.name)}</div></div>
+    <p class="outcome">${words.outcome(game)}</p>
+    <div class="facts">${facts.map(
+      ([label, value]) =>
+        value && markup`<p><b>${label}</b> ${typed(value)}</p>`,
+    )}</div></header>`;
+}
+
+function incidentTable(
+  game: Game,
+  incidents: GameEvent[],
+  words: ReportWords,
+): Markup {
+  if (incidents.length === 0) {
+    return markup`<p>${words.none}</p>`;
+  }
+  const rows = incidents.map(
+    entry =>
+      markup`<tr><td>${words.stamp(game, entry)}</td><td class="text" dir="auto">${entry.note}</td></tr>`,
+  );
+  return markup`<table><thead><tr><th class="when">${words.time}</th><th>${words.note}</th></tr></thead>
+    <tbody>${rows}</tbody></table>`;
+}
+
+/** Cropped to the ink, and scaled alike in both directions. */
+function drawing(signature: Signature, words: ReportWords): Markup {
+  const {svgPath} = signatureSchema.parse(signature);
+  const ink = inkBox(svgPath);
+  const height = Math.max(ink.height, ink.width / LINE_SHAPE, MIN_INK_HEIGHT);
+  const pen = height * PEN_SHARE;
+  const view = [
+    ink.x - pen,
+    ink.y + ink.height - height - pen,
+    ink.width + 2 * pen,
+    height + 2 * pen,
+  ].map(value => value.toFixed(1));
+  return markup`<svg role="img" aria-label="${words.signature}" viewBox="${view.join(' ')}" preserveAspectRatio="xMidYMax meet">
+    <path d="${svgPath}" fill="none" stroke="#000" stroke-width="${pen.toFixed(1)}" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
+}
+
+/** A whole page with no script and nothing to fetch. With no signature, the referee line is blank. */
+export function reportHtml(
+  game: Game,
+  signature: Signature | null,
+  words: ReportWords,
+): string {
+  const box = boxScoreOf(game);
+  const match = markup`${typed(game.homeName)} – ${typed(game.awayName)}, ${words.dateOf(game)}`;
+  return markup`<!doctype html><html lang="${words.language}"><head><meta charset="utf-8">
+    <title>${words.title}: ${game.homeName} – ${game.awayName}</title>
+    <style>${STYLE_SHEET}</style></head><body>
+    ${heading(game, box, words)}
+    <main>${scoreSection(game, box, words)}
+      ${teamFoulSection(game, box, words)}
+      ${playerSection(game, box, words)}
+      <section id="incidents"><h2>${words.incidents}</h2>${incidentTable(game, box.incidents, words)}</section>
+    </main>
+    <footer class="whole"><div id="referee-line" class="signing">
+      <div class="ink">${signature && drawing(signature, words)}</div>
+      <b>${words.referee}</b> ${typed(game.referee)}</div>
+      <p class="note">${match}. ${words.disclaimer}</p></footer></body></html>`
+    .source;
+}

@@ -1,0 +1,80 @@
+import {RULE_RANGES, type RuleName, type RuleProfile} from 'core/rules/profile';
+import type {DraftError, TypedField} from 'core/rules/profileDraft';
+import {MAX_NAME_LENGTH} from 'core/text/names';
+
+const labels: Record<TypedField, string> = {
+  name: 'Name',
+  periods: 'Periods',
+  periodMinutes: 'Period (min)',
+  overtimeMinutes: 'Overtime (min)',
+  playerFoulLimit: 'Player foul limit',
+  teamBonusThreshold: 'Bonus threshold',
+  shotClockFull: 'Full (s)',
+  shotClockShort: 'Short reset (s)',
+  timeoutsFirstHalf: 'First half',
+  timeoutsSecondHalf: 'Second half',
+  timeoutsOvertime: 'Each overtime',
+};
+
+const range = (rule: RuleName): string =>
+  `${RULE_RANGES[rule].min} to ${RULE_RANGES[rule].max}`;
+
+function hint(field: TypedField): string | undefined {
+  if (field === 'name') {
+    return undefined;
+  }
+  return field.startsWith('shotClock')
+    ? `${range(field)}; 0 is off`
+    : range(field);
+}
+
+function error(field: TypedField, kind: DraftError): string {
+  if (field === 'name') {
+    return kind === 'nameTaken'
+      ? 'Another profile has this name.'
+      : `Use 1 to ${MAX_NAME_LENGTH} characters.`;
+  }
+  if (kind === 'shortAboveFull') {
+    return 'The short reset cannot be more than the full shot clock.';
+  }
+  return RULE_RANGES[field].whole
+    ? `Use a whole number from ${range(field)}.`
+    : `Use a number from ${range(field)}, such as 7.5.`;
+}
+
+export const profilesText = {
+  title: 'Rule profiles',
+  own: 'Your profiles',
+  noneOwn:
+    'None yet. Duplicate a preset, and change what your league does differently.',
+  presets: 'Presets',
+  presetsHint: 'A preset cannot be edited. Duplicate it to change it.',
+  isDefault: 'Default',
+  shotClock: ({shotClockFull, shotClockShort}: RuleProfile): string =>
+    shotClockFull > 0
+      ? `shot clock ${shotClockFull}/${shotClockShort}`
+      : 'no shot clock',
+  edition: (edition: string): string => `${edition} rules`,
+  edit: (name: string): string => `Edit ${name}`,
+  duplicate: (name: string): string => `Duplicate ${name}`,
+  delete: (name: string): string => `Delete ${name}`,
+  deleteTitle: 'Delete this profile?',
+  deleteBody: (name: string, isDefault: boolean): string =>
+    `Games played under ${name} keep their rules.${isDefault ? ' Federation becomes the default.' : ''}`,
+  copyEnding: 'copy',
+  editor: {
+    newTitle: 'New profile',
+    editTitle: 'Edit profile',
+    profile: 'Profile',
+    time: 'Playing time',
+    fouls: 'Fouls',
+    shotClock: 'Shot clock',
+    timeouts: 'Time-outs',
+    edition: 'Edition',
+    save: 'Save profile',
+    refused: 'Not saved. Check the marked field.',
+    labels,
+    hint,
+    error,
+  },
+};

@@ -1,0 +1,102 @@
+import {Button} from 'components/Button';
+import {Columns} from 'components/Columns';
+import {DiscardGuard} from 'components/Dialog/DiscardGuard';
+import {Field} from 'components/Field';
+import {Panel} from 'components/Panel';
+import {Row} from 'components/Row';
+import {Screen} from 'components/Screen';
+import {RULE_RANGES, type RuleName} from 'core/rules/profile';
+import type {TypedField} from 'core/rules/profileDraft';
+import type {SceneProps} from 'features/navigation/routes';
+import {EditionPicker} from 'features/rulePickers';
+import {commonText} from 'i18n/en/common';
+import {profilesText} from 'i18n/en/profiles';
+import type {ComponentProps, ReactElement} from 'react';
+import {View} from 'react-native';
+import {styles} from './styles';
+import {useProfileEditor} from './viewModel';
+
+const text = profilesText.editor;
+
+export function ProfileEditorScene({
+  route: {params},
+}: SceneProps<'ProfileEditor'>): ReactElement {
+  const editor = useProfileEditor(params);
+  const {draft, errors} = editor;
+
+  const fieldProps = (field: TypedField): ComponentProps<typeof Field> => ({
+    ref(input) {
+      editor.inputs.set(field, input);
+    },
+    label: text.labels[field],
+    hint: text.hint(field),
+    testID: `field-${field}`,
+    value: draft[field],
+    error: errors[field] && text.error(field, errors[field]),
+    errorTestID: `error-${field}`,
+    selectTextOnFocus: true,
+    onChangeText: typed => editor.change({[field]: typed}),
+  });
+
+  const rules = (title: string, ...names: RuleName[]): ReactElement => (
+    <Panel title={title}>
+      <Row wrap style={styles.fields}>
+        {names.map(name => (
+          <View key={name} style={styles.field}>
+            <Field
+              {...fieldProps(name)}
+              aria-label={`${title}: ${text.labels[name]}`}
+              inputMode={RULE_RANGES[name].whole ? 'numeric' : 'decimal'}
+            />
+          </View>
+        ))}
+      </Row>
+    </Panel>
+  );
+
+  const footer = (
+    <>
+      <Button grow label={commonText.cancel} onPress={editor.cancel} />
+      <Button
+        tone="accent"
+        icon="check"
+        label={text.save}
+        testID="save-profile"
+        style={styles.save}
+        onPress={editor.save}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={params.copy ? text.newTitle : text.editTitle}
+      footer={footer}>
+      <Columns>
+        <>
+          <Panel title={text.profile}>
+            <Field {...fieldProps('name')} autoCorrect={false} />
+            <View testID="field-edition">
+              <EditionPicker
+                label={text.edition}
+                value={draft.edition}
+                onChange={edition => editor.change({edition})}
+              />
+            </View>
+          </Panel>
+          {rules(text.time, 'periods', 'periodMinutes', 'overtimeMinutes')}
+        </>
+        <>
+          {rules(text.fouls, 'playerFoulLimit', 'teamBonusThreshold')}
+          {rules(text.shotClock, 'shotClockFull', 'shotClockShort')}
+          {rules(
+            text.timeouts,
+            'timeoutsFirstHalf',
+            'timeoutsSecondHalf',
+            'timeoutsOvertime',
+          )}
+        </>
+      </Columns>
+      <DiscardGuard dirty={editor.dirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+import {StyleSheet} from 'react-native';
+import {space} from 'theme/tokens';
+
+export const styles = StyleSheet.create({
+  fields: {alignItems: 'flex-start', gap: space.md},
+  field: {flexGrow: 1, flexBasis: 136},
+  save: {flexGrow: 2, flexShrink: 1, minHeight: 52},
+});

@@ -1,0 +1,70 @@
+import {nanoid} from '@reduxjs/toolkit';
+import {showToast} from 'components/Toast';
+import {RULE_NAMES} from 'core/rules/profile';
+import {
+  draftOf,
+  nameForCopy,
+  readDraft,
+  type DraftReading,
+  type ProfileDraft,
+  type TypedField,
+} from 'core/rules/profileDraft';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {profileSaved, selectProfiles} from 'data/redux/profiles';
+import {useAppNavigation, type Routes} from 'features/navigation/routes';
+import {profilesText} from 'i18n/en/profiles';
+import {useRef, useState} from 'react';
+import type {TextInput} from 'react-native';
+import {shallowEqual} from 'react-redux';
+
+const FIELDS: TypedField[] = ['name', ...RULE_NAMES];
+
+export interface EditorModel {
+  draft: ProfileDraft;
+  errors: DraftReading['errors'];
+  dirty: boolean;
+  /** Filled in by the view, so that a refused save can go to its field. */
+  inputs: Map<TypedField, TextInput | null>;
+  change(changes: Partial<ProfileDraft>): void;
+  save(): void;
+  cancel(): void;
+}
+
+export function useProfileEditor({
+  profile: source,
+  copy,
+}: Routes['ProfileEditor']): EditorModel {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const profiles = useAppSelector(selectProfiles);
+  const {defaultEdition} = useAppSelector(state => state.settings);
+  const inputs = useRef<EditorModel['inputs']>(new Map()).current;
+  const [opened] = useState<ProfileDraft>(() => ({
+    ...draftOf(source),
+    ...(source.preset && {edition: defaultEdition}),
+    ...(copy && {
+      id: nanoid(),
+      name: nameForCopy(source.name, profilesText.copyEnding, profiles),
+    }),
+  }));
+  const [draft, setDraft] = useState(opened);
+  const {profile, errors} = readDraft(draft, profiles);
+
+  return {
+    draft,
+    errors,
+    dirty: !shallowEqual(draft, opened),
+    inputs,
+    change: changes => setDraft(current => ({...current, ...changes})),
+    save() {
+      if (profile) {
+        dispatch(profileSaved({profile, origin: 'here'}));
+        navigation.popTo('Profiles');
+      } else {
+        showToast(profilesText.editor.refused);
+        inputs.get(FIELDS.find(field => errors[field]) ?? 'name')?.focus();
+      }
+    },
+    cancel: navigation.goBack,
+  };
+}
