@@ -5,6 +5,8 @@ import {
   expect,
   expectTexts,
   finishGame,
+  openFrozen,
+  pass,
   startGame,
   tap,
   test,
@@ -114,6 +116,21 @@ test('the paywall has the price, and says that the preview charges nothing', asy
   });
   await tap(page, 'restore');
   await expectTexts(page, {'billing-message': /No purchase was found/});
+});
+
+test('the paywall stays until a slow store answers, and then closes', async ({
+  page,
+}) => {
+  await openFrozen(page, './?billing=slow');
+  await tap(page, 'open-settings', 'open-paywall', 'purchase');
+  await expect(el(page, 'purchase')).toBeDisabled();
+  await tap(page, 'back');
+  await expectTexts(page, {toast: /Waiting for the store/});
+  await expect(paywall(page)).toBeVisible();
+
+  await pass(page, 5);
+  await expect(el(page, 'unlocked')).toBeVisible();
+  await expect(paywall(page)).toHaveCount(0);
 });
 
 test('Settings restores a purchase from another device', async ({page}) => {

@@ -59,6 +59,10 @@ function plistProblems(fonts: string[]): string[] {
       ),
     ),
     ...unless(
+      'UIApplicationSceneManifest' in info,
+      'Info.plist declares no scene, which iOS 27 requires',
+    ),
+    ...unless(
       privacy.includes('35F9.1'),
       'The privacy manifest gives no reason for reading the time since boot',
     ),

@@ -18,7 +18,6 @@ import {useCallback} from 'react';
 
 export interface StoreRequests {
   paid: boolean;
-  gameIsLive: boolean;
   waitingFor: StoreRequest | null;
   setback: Setback | null;
   request(request: StoreRequest): void;
@@ -45,7 +44,6 @@ export function useStoreRequests(): StoreRequests {
 
   return {
     paid,
-    gameIsLive,
     waitingFor,
     setback: concerned ? setback : null,
     request(wanted) {

@@ -7,6 +7,7 @@ const SCENARIOS: Record<string, Partial<LocalAccount>> = {
   cancelled: {sheet: 'cancelled'},
   pending: {sheet: 'pending'},
   unreachable: {reachable: false},
+  slow: {delayMs: 5000},
   paid: {holds: 'purchased'},
   restorable: {holds: 'purchased', needsRestore: true},
   refunded: {holds: 'revoked'},
