@@ -35,7 +35,7 @@ export interface BoxScore extends Record<Team, TeamBox> {
   takeovers: GameEvent[];
 }
 
-function teamBox(game: Game, team: Team): TeamBox {
+export function teamBox(game: Game, team: Team): TeamBox {
   const totals = totalsOf(game)[team];
   const players = rosterOf(game, team).map(player => ({
     ...player,

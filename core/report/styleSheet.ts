@@ -2,7 +2,10 @@ import {markup} from './markup';
 
 /** Rules and borders alone: a printer may leave backgrounds out. */
 export const STYLE_SHEET = markup`
-@page { size: A4; margin: 12mm; }
+@page {
+  size: A4; margin: 12mm;
+  @bottom-right { content: counter(page) " / " counter(pages); font: 7.5pt sans-serif; }
+}
 * { box-sizing: border-box; margin: 0; }
 html { -webkit-text-size-adjust: 100%; }
 body {
@@ -13,7 +16,7 @@ body {
 h1 { font-size: 10pt; padding-bottom: 3pt; border-bottom: 2pt solid; }
 h2 { font-size: 10pt; margin: 10pt 0 3pt; break-after: avoid; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-th, td { padding: 1.6pt 3pt; border-bottom: .5pt solid #999; text-align: left; vertical-align: top; }
+th, td { padding: 1.1pt 3pt; border-bottom: .5pt solid #999; text-align: left; vertical-align: top; }
 th { font-weight: normal; }
 thead th { font-size: 8pt; font-weight: bold; border-bottom: 1pt solid #000; }
 tr, .whole { break-inside: avoid; page-break-inside: avoid; }
@@ -31,15 +34,18 @@ tr, .whole { break-inside: avoid; page-break-inside: avoid; }
 .periods + .periods { margin-top: 5pt; }
 .teams { display: flex; justify-content: space-between; }
 .teams section { width: 48.5%; }
-.shirt, .count { width: 27pt; }
+.shirt { width: 22pt; }
+.count { width: 29pt; white-space: nowrap; }
 .marks { width: 80pt; }
 .mark { display: inline-block; font-size: 7.5pt; line-height: 9pt; text-align: center; white-space: nowrap; }
 .circled { min-width: 10.5pt; padding: 0 1.5pt; border: .6pt solid; border-radius: 6pt; }
 .state, .stamp { white-space: nowrap; }
 .state { font-size: 7.5pt; }
-.detail { margin-top: 4pt; }
+.detail { margin-top: 3pt; }
+.detail b, .facts b, .signing b { margin-right: 2pt; }
 .when { width: 58pt; }
 .text { white-space: pre-wrap; }
+footer { break-before: avoid; }
 .signing { width: 75mm; margin: 8pt 0 8pt auto; }
 .ink { height: 20mm; border-bottom: 1pt solid; margin-bottom: 2pt; }
 .ink svg { display: block; width: 100%; height: 100%; }

@@ -7,12 +7,15 @@ import {profileDeleted} from './profiles';
 export const settingsSchema = z.object({
   defaultProfileId: z.string(),
   defaultEdition: z.enum(EDITIONS),
+  /** Offered for the next report. */
+  lastReferee: z.string().default(''),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
 const initialState: Settings = {
   defaultProfileId: FEDERATION.id,
   defaultEdition: LATEST_EDITION,
+  lastReferee: '',
 };
 
 export const settingsSlice = createSlice({

@@ -10,8 +10,4 @@ export const exportText = {
   shareFailed: (reason: string): string => `Sharing failed. ${reason}`,
   tabBlocked:
     'The browser blocked the new tab. Allow pop-ups for this page, and try again.',
-  details: {
-    title: 'Report details',
-    hint: 'Optional. They print on the report.',
-  },
 };

@@ -26,7 +26,11 @@ export const summaryText = {
   incidents: 'Incidents',
   noIncidents: 'None recorded.',
   addIncident: 'Add incident',
-  export: 'Export PDF',
+  details: {
+    title: 'Report details',
+    none: 'Add the competition, the venue and your name, and they print on the report.',
+    edit: 'Edit details',
+  },
   log: 'Log and corrections',
   rename: 'Rename teams',
   reopen: 'Reopen game',

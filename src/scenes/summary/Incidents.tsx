@@ -2,7 +2,7 @@ import {Button} from 'components/Button';
 import {Panel} from 'components/Panel';
 import {Text} from 'components/Text';
 import type {Game} from 'core/game/model';
-import {inPlayingOrder} from 'core/game/totals';
+import {boxScoreOf} from 'core/report/boxScore';
 import {EntryRow} from 'features/gameLog/EntryList';
 import type {EntrySubject} from 'features/gameLog/useEntryForm';
 import {entryText} from 'i18n/en/entries';
@@ -15,9 +15,7 @@ interface Props {
 }
 
 export function Incidents({game, onEdit}: Props): ReactElement {
-  const incidents = game.events
-    .filter(({type, undone}) => type === 'incident' && !undone)
-    .sort(inPlayingOrder);
+  const {incidents} = boxScoreOf(game);
   return (
     <Panel title={summaryText.incidents}>
       {incidents.length === 0 && (

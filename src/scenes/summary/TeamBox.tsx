@@ -2,10 +2,8 @@ import {Button} from 'components/Button';
 import {Panel} from 'components/Panel';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
-import {teamName, type Game, type GameEvent} from 'core/game/model';
-import type {Player, Team} from 'core/game/model';
-import {rosterOf} from 'core/game/standing';
-import {inPlayingOrder, playerTotals, totalsOf} from 'core/game/totals';
+import type {Game, GameEvent, Player, Team} from 'core/game/model';
+import {teamBox} from 'core/report/boxScore';
 import {entryText} from 'i18n/en/entries';
 import {gameText} from 'i18n/en/game';
 import {summaryText} from 'i18n/en/summary';
@@ -62,15 +60,10 @@ interface Props {
 }
 
 export function TeamBox({game, team, onEdit}: Props): ReactElement {
-  const roster = rosterOf(game, team);
-  const totals = totalsOf(game)[team];
-  const {benchFouls, coachDisqualified, timeouts, carriedTimeouts} = totals;
-  const unassigned = roster.reduce(
-    (left, {id}) => left - playerTotals(game, id).points,
-    totals.points,
-  );
+  const box = teamBox(game, team);
+  const {benchFouls, coachDisqualified, timeouts, carriedTimeouts} = box;
   return (
-    <Panel title={teamName(game, team)}>
+    <Panel title={box.name}>
       <View>
         <Row style={styles.periodRow}>
           <Text variant="label" colour="muted" style={styles.fill}>
@@ -83,34 +76,33 @@ export function TeamBox({game, team, onEdit}: Props): ReactElement {
             {summaryText.fouls}
           </Text>
         </Row>
-        {roster.map(player => {
-          const {id, number, name} = player;
-          const own = playerTotals(game, id);
-          const mark = summaryText.outMark(own.out, own.disqualified);
-          const fouls = foulsText(own.fouls, own.foulEntries, mark);
+        {box.players.map(player => {
+          const {id, number, name, points, out} = player;
+          const mark = summaryText.outMark(out, player.disqualified);
+          const fouls = foulsText(player.fouls, player.foulEntries, mark);
           return (
             <Pressable
               key={id}
               role="button"
-              aria-label={summaryText.editPlayer(number, own.points, fouls)}
+              aria-label={summaryText.editPlayer(number, points, fouls)}
               testID={`edit-player-${team}-${number}`}
               onPress={() => onEdit(player)}
               style={({pressed}) => pressed && styles.pressed}>
               <Line
                 number={number}
                 name={name ?? ''}
-                points={own.points}
+                points={points}
                 fouls={fouls}
-                out={own.out}
+                out={out}
                 testID={`${team}-${number}`}
               />
             </Pressable>
           );
         })}
-        {unassigned > 0 && (
+        {box.unassignedPoints > 0 && (
           <Line
             name={summaryText.noPlayer}
-            points={unassigned}
+            points={box.unassignedPoints}
             testID={`${team}-none`}
           />
         )}
@@ -129,9 +121,7 @@ export function TeamBox({game, team, onEdit}: Props): ReactElement {
       </View>
       <Text variant="small" colour="muted">
         {summaryText.timeouts(
-          [...timeouts]
-            .sort(inPlayingOrder)
-            .map(taken => entryText.stamp(game, taken)),
+          timeouts.map(taken => entryText.stamp(game, taken)),
           carriedTimeouts.length,
         )}
       </Text>

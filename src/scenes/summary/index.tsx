@@ -5,14 +5,15 @@ import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import {TEAMS} from 'core/game/model';
-import {useGate} from 'features/access';
 import type {SceneProps} from 'features/navigation/routes';
 import {StorageNotices} from 'features/storageNotices';
 import {commonText} from 'i18n/en/common';
 import {summaryText} from 'i18n/en/summary';
 import {useState, type ReactElement} from 'react';
 import {Editor, type Editing} from './editors';
+import {ExportBar} from './ExportBar';
 import {Incidents} from './Incidents';
+import {ReportDetails} from './ReportDetails';
 import {Result} from './Result';
 import {TeamBox} from './TeamBox';
 import {useSummary} from './viewModel';
@@ -20,7 +21,6 @@ import {useSummary} from './viewModel';
 export function SummaryScene(props: SceneProps<'Summary'>): ReactElement {
   const {route, navigation} = props;
   const {game, loading, run, reopen} = useSummary(route.params.gameId);
-  const gate = useGate();
   const [editing, edit] = useState<Editing | null>(null);
   if (!game) {
     return (
@@ -34,18 +34,8 @@ export function SummaryScene(props: SceneProps<'Summary'>): ReactElement {
       </Screen>
     );
   }
-  const footer = (
-    <Button
-      grow
-      tone="accent"
-      icon="file-pdf-box"
-      label={summaryText.export}
-      testID="export-report"
-      onPress={() => gate('report', () => {})}
-    />
-  );
   return (
-    <Screen title={summaryText.title} footer={footer}>
+    <Screen title={summaryText.title} footer={<ExportBar />}>
       <StorageNotices />
       <Result game={game} />
       <Row wrap>
@@ -81,10 +71,13 @@ export function SummaryScene(props: SceneProps<'Summary'>): ReactElement {
           />
         ))}
       </Columns>
-      <Incidents
-        game={game}
-        onEdit={subject => edit({kind: 'entry', subject})}
-      />
+      <Columns>
+        <Incidents
+          game={game}
+          onEdit={subject => edit({kind: 'entry', subject})}
+        />
+        <ReportDetails game={game} run={run} />
+      </Columns>
       {editing && (
         <Editor
           editing={editing}

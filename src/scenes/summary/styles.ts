@@ -14,5 +14,6 @@ export const styles = StyleSheet.create({
   number: {minWidth: 28},
   points: {minWidth: 36, textAlign: 'right'},
   fouls: {width: '38%', textAlign: 'right'},
+  exportBar: {flex: 1, gap: space.sm},
   pressed: {opacity: opacity.pressed},
 });

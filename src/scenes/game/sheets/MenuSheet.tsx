@@ -1,5 +1,6 @@
 import {Button} from 'components/Button';
-import {useGate} from 'features/access';
+import {ExportNotice} from 'features/export/ExportNotice';
+import {useExport} from 'features/export/useExport';
 import {useAppNavigation} from 'features/navigation/routes';
 import {gameText} from 'i18n/en/game';
 import type {ReactElement, ReactNode} from 'react';
@@ -23,8 +24,15 @@ function Pair({children}: {children: ReactNode}): ReactElement {
 export function MenuSheet(): ReactElement {
   const {act, toggleSheet, closeSheet} = useBoardActions();
   const navigation = useAppNavigation();
-  const gate = useGate();
+  const report = useExport(state => state.live.game);
   const style = useLayout().landscape ? null : styles.fill;
+  if (report.needsSignature || report.failure !== null) {
+    return (
+      <Sheet title={text.export}>
+        <ExportNotice model={report} />
+      </Sheet>
+    );
+  }
   const leaving = (
     <>
       <Pair>
@@ -33,7 +41,8 @@ export function MenuSheet(): ReactElement {
           icon="file-pdf-box"
           label={text.export}
           testID="export-report"
-          onPress={() => gate('report', closeSheet)}
+          disabled={report.busy}
+          onPress={report.exportReport}
         />
         <Button
           style={style}

@@ -1,0 +1,35 @@
+import {Button} from 'components/Button';
+import {Row} from 'components/Row';
+import {ExportNotice} from 'features/export/ExportNotice';
+import {useExport} from 'features/export/useExport';
+import {exportText} from 'i18n/en/export';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {styles} from './styles';
+
+export function ExportBar(): ReactElement {
+  const model = useExport(state => state.games.open);
+  return (
+    <View style={styles.exportBar}>
+      <ExportNotice model={model} />
+      <Row>
+        <Button
+          grow
+          icon="share-variant"
+          label={exportText.share}
+          testID="share-result"
+          onPress={model.shareResult}
+        />
+        <Button
+          grow
+          tone="accent"
+          icon="file-pdf-box"
+          label={model.busy ? exportText.working : exportText.export}
+          disabled={model.busy}
+          testID="export-report"
+          onPress={model.exportReport}
+        />
+      </Row>
+    </View>
+  );
+}
