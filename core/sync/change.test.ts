@@ -10,7 +10,7 @@ const wire = change => JSON.parse(encodeChange(change));
 test.each([
   gameChange(fullGame()),
   aProfile('juniors'),
-  aSignature('M1 2L3.5 -4'),
+  aSignature('M1 2L3.5 4'),
   aDeletion('game', 'gone', 5),
 ])('a $kind comes back as it was sent', change => {
   expect(decodeChange(wire(change))).toEqual(change);

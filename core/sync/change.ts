@@ -2,6 +2,8 @@ import * as z from 'zod';
 import {withoutAnchors} from '../game/commands/lifecycle';
 import type {Game} from '../game/model';
 import {packedGameSchema, packGame} from '../game/packing';
+import {signatureSchema} from '../report/signature';
+import {PRESETS} from '../rules/presets';
 import {profileSchema, type RuleProfile} from '../rules/profile';
 
 export const RECORD_KINDS = ['game', 'profile', 'signature'] as const;
@@ -47,8 +49,10 @@ const syncedGame = packedGameSchema
   .refine(game => game.status === 'finished')
   .refine(game => hasOwnIds(game.players) && hasOwnIds(game.events))
   .transform(withoutAnchors);
-const customProfile = profileSchema.refine(profile => !profile.preset);
-const signature = z.object({svgPath: z.string().regex(/^[a-z\d\s.,+-]+$/i)});
+const customProfile = profileSchema.refine(
+  ({id, preset}) => !preset && !PRESETS.some(each => each.id === id),
+);
+const signature = signatureSchema.pick({svgPath: true});
 
 const revision = z.object({
   format: z.literal(FORMAT),

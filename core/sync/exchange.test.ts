@@ -7,7 +7,13 @@ import {SyncError} from './protocol';
 import {latestStamp} from './stamps';
 import {Device} from './testing/device';
 import {aGame, aProfile, aSignature, addNote} from './testing/records';
-import {PLAYED_AT, playedAt, setPoints, setVenue} from './testing/records';
+import {
+  hugeGame,
+  PLAYED_AT,
+  playedAt,
+  setPoints,
+  setVenue,
+} from './testing/records';
 
 const YEAR = 365 * 86_400_000;
 let time: number;
@@ -78,6 +84,12 @@ test('what another device pushed between a pull and a push is not skipped', asyn
   expect(a.records.has('profile/of-b')).toBe(true);
 });
 
+test('an edit of an outdated copy gets back what that copy lacked', async () => {
+  await syncInTurn(a.edit('game', setVenue('Annex')), b);
+  await syncInTurn(b.put(aGame()).edit('game', addNote('Late')), b);
+  expect(b.game().venue).toBe('Annex');
+});
+
 describe("a device's clock is wrong", () => {
   test('an edit on a slow clock still beats what it replaced', async () => {
     const slow = device(-YEAR);
@@ -111,7 +123,11 @@ test('half a game never arrives, wherever the exchange is cut off', async () => 
     const fresh = device();
     let left = steps;
     await fresh
-      .sync(async () => (left-- > 0 ? undefined : loseReply()))
+      .sync(() => {
+        if (left-- === 0) {
+          throw new Error('Cut off');
+        }
+      })
       .catch(() => {});
     fresh.records.forEach((change, key) =>
       expect(change).toEqual(a.records.get(key)),
@@ -155,11 +171,8 @@ describe('one bad record', () => {
   });
 
   test('is held back if it is too large for any push', async () => {
-    await syncInTurn(
-      a.put(aSignature('M1 1'.repeat(600_000)), aProfile('good')),
-      b,
-    );
-    expect([...a.refused.keys()]).toEqual(['signature/signature']);
+    await syncInTurn(a.put(gameChange(hugeGame()), aProfile('good')), b);
+    expect([...a.refused.keys()]).toEqual(['game/huge']);
     expect(b.records.has('profile/good')).toBe(true);
   });
 

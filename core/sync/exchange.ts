@@ -7,8 +7,8 @@ import {
   PAGE_BYTES,
   utf8Length,
 } from './limits';
-import {mergeChanges} from './merge';
-import type {PullReply, SyncClient} from './protocol';
+import {covers, mergeChanges} from './merge';
+import {isTaken, type PullReply, type SyncClient} from './protocol';
 import {capStamps} from './stamps';
 
 export interface HeldRecord extends Revision {
@@ -22,7 +22,7 @@ export interface Replica {
   isLive(gameId: string): boolean;
   /**
    * Replaces a record, with no other change in between, and resolves to the
-   * result once it is stored. A live game is left alone and gives null.
+   * result once it is stored. A live or unreadable game is left alone, and gives null.
    */
   revise(
     ref: RecordRef,
@@ -35,8 +35,8 @@ export interface Exchange {
   replica: Replica;
   ledger: Ledger;
   saveLedger(ledger: Ledger): void;
-  /** Runs before each step. It may wait, or throw to end the exchange. */
-  checkpoint(): Promise<void>;
+  /** Runs before each step. It throws to end the exchange. */
+  checkpoint(): void;
   /** By record key, revisions that were turned down. Added to, and not sent again. */
   refused: Map<string, number>;
 }
@@ -48,8 +48,8 @@ class Round {
     this.ledger = unpark(parts.ledger, id => parts.replica.isLive(id));
   }
 
-  private async save(ledger: Ledger): Promise<void> {
-    await this.parts.checkpoint();
+  private save(ledger: Ledger): void {
+    this.parts.checkpoint();
     this.ledger = ledger;
     this.parts.saveLedger(ledger);
   }
@@ -63,7 +63,7 @@ class Round {
     const parked = new Map(Object.entries(before.parked));
     let {unreadableAfter} = before;
     for (const json of changes) {
-      await this.parts.checkpoint();
+      this.parts.checkpoint();
       const change = decodeChange(json);
       if (!change) {
         unreadableAfter = Math.min(after, unreadableAfter ?? after);
@@ -74,13 +74,13 @@ class Round {
       );
       if (!merged) {
         parked.set(change.id, parked.get(change.id) ?? after);
-      } else if (mergeChanges(change, merged) === change) {
+      } else if (covers(change, merged)) {
         shared[recordKey(change)] = merged.updatedAt;
       } else {
         delete shared[recordKey(change)];
       }
     }
-    await this.save({
+    this.save({
       cursor,
       shared,
       parked: Object.fromEntries(parked),
@@ -91,7 +91,7 @@ class Round {
   /** Gives the server's time. */
   async pull(): Promise<number> {
     for (;;) {
-      await this.parts.checkpoint();
+      this.parts.checkpoint();
       const page = await this.parts.client.pull(this.ledger.cursor);
       await this.applyPage(page);
       if (!page.more) {
@@ -104,21 +104,23 @@ class Round {
     if (batch.length === 0) {
       return;
     }
-    await this.parts.checkpoint();
+    this.parts.checkpoint();
     const {cursor} = this.ledger;
     const reply = await this.parts.client.push(batch, cursor?.epoch);
     const shared = {...this.ledger.shared};
     batch.forEach((change, at) => {
-      if (reply.results[at] === 'saved') {
+      if (isTaken(reply.results[at])) {
         shared[recordKey(change)] = change.updatedAt;
       } else {
         this.parts.refused.set(recordKey(change), change.updatedAt);
       }
     });
-    // If no other device wrote in between, there is no need to pull this push back.
+    // A push need not be pulled back if the server has nothing else that is new.
     const alone =
-      cursor?.epoch === reply.cursor.epoch && cursor.stamp === reply.previous;
-    await this.save({
+      cursor?.epoch === reply.cursor.epoch &&
+      cursor.stamp === reply.previous &&
+      !reply.results.includes('merged');
+    this.save({
       ...this.ledger,
       shared,
       cursor: alone ? reply.cursor : cursor,
@@ -129,7 +131,7 @@ class Round {
     let batch: Change[] = [];
     let batchBytes = 0;
     for (const ref of refs) {
-      await this.parts.checkpoint();
+      this.parts.checkpoint();
       // The cap is stored before it is sent, so a repeated push is the same push.
       const change = await this.parts.replica.revise(
         ref,

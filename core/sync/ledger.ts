@@ -30,7 +30,7 @@ export function queued<T extends Revision>(ledger: Ledger, held: T[]): T[] {
   );
 }
 
-function rewind(ledger: Ledger, stamps: number[]): Ledger {
+export function rewind(ledger: Ledger, stamps: number[]): Ledger {
   const {cursor} = ledger;
   return {
     ...ledger,

@@ -121,3 +121,8 @@ export function mergeChanges(held: Change | null, incoming: Change): Change {
   // In a tie, content beats a deletion, since '{' sorts after 'null'.
   return later(held, incoming);
 }
+
+/** Whether `other` has nothing to add to `change`. */
+export function covers(change: Change, other: Change): boolean {
+  return other === change || mergeChanges(change, other) === change;
+}

@@ -18,8 +18,19 @@ export const pullReplySchema = z.object({
 });
 export type PullReply = z.infer<typeof pullReplySchema>;
 
-const verdictSchema = z.enum(['saved', 'invalid', 'tooLarge', 'fromTheFuture']);
+const verdictSchema = z.enum([
+  'saved',
+  'merged',
+  'invalid',
+  'tooLarge',
+  'fromTheFuture',
+]);
 export type Verdict = z.infer<typeof verdictSchema>;
+
+/** `merged` means that the server holds the change, and also something newer. */
+export function isTaken(verdict: Verdict | undefined): boolean {
+  return verdict === 'saved' || verdict === 'merged';
+}
 
 export const pushReplySchema = z.object({
   /** One for each change, in the order sent. */

@@ -6,7 +6,7 @@ import {
   PAGE_BYTES,
   utf8Length,
 } from './limits';
-import {mergeChanges} from './merge';
+import {covers, mergeChanges} from './merge';
 import {SyncError, type Cursor, type Verdict} from './protocol';
 import {latestStamp} from './stamps';
 
@@ -72,12 +72,13 @@ export function admit(
   }
   const held = heldBody ? decodeChange(JSON.parse(heldBody)) : null;
   const merged = mergeChanges(held, change);
+  const verdict = covers(change, merged) ? 'saved' : 'merged';
   if (merged === held) {
-    return {verdict: 'saved'};
+    return {verdict};
   }
   const body = encodeChange(merged);
   const bytes = utf8Length(body);
   return bytes > MAX_RECORD_BYTES
     ? {verdict: 'tooLarge'}
-    : {verdict: 'saved', record: {body, bytes, stamp: Math.max(now, latest)}};
+    : {verdict, record: {body, bytes, stamp: Math.max(now, latest)}};
 }

@@ -83,7 +83,7 @@ class World {
   async sync(device: Device, fault: string) {
     this.fault = fault;
     let steps = fault === 'appKilled' ? this.time % 7 : Infinity;
-    const checkpoint = async () => {
+    const checkpoint = () => {
       if (steps-- === 0) {
         throw new SyncError('unreachable');
       }

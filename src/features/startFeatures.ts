@@ -1,10 +1,11 @@
 import type {AppStore} from 'data/redux/store';
 import {startPurchases} from './purchase/startPurchases';
+import {startSync} from './sync/startSync';
 
 type Starter = (store: AppStore) => void;
 
 /** Work that runs beside the screens for as long as the app does. */
-const STARTERS: Starter[] = [startPurchases];
+const STARTERS: Starter[] = [startPurchases, startSync];
 
 export function startFeatures(store: AppStore): void {
   STARTERS.forEach(start => start(store));

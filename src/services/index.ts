@@ -6,6 +6,7 @@ import {queued} from './haptics/queue';
 import {lifecycle} from './lifecycle';
 import {sharing} from './sharing';
 import {storage} from './storage';
+import {cloud} from './sync';
 import {time} from './time';
 import type {Services} from './types';
 
@@ -18,4 +19,5 @@ export const services: Services = {
   keepAwake,
   billing,
   sharing,
+  cloud,
 };

@@ -1,9 +1,12 @@
 import type {Billing} from './billing/types';
 import type {GameServices} from './gameServices';
 import type {Sharing} from './sharing/types';
+import type {Cloud} from './sync/types';
 
 /** All that the phone app asks of its device. */
 export interface Services extends GameServices {
   billing: Billing;
   sharing: Sharing;
+  /** Null where no backend address is configured. */
+  cloud: Cloud | null;
 }

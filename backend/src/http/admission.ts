@@ -33,7 +33,12 @@ export function admission(
       skip: request => receipts.remembers(authorizationOf(request)),
     }),
     async (request, response, next) => {
-      response.locals.keys = await receipts.keysOf(authorizationOf(request));
+      const {keys, paid} = await receipts.holderOf(authorizationOf(request));
+      // After a refund, a user can still delete their data.
+      if (!paid && request.method !== 'DELETE') {
+        throw new Refusal('notPaid');
+      }
+      response.locals.keys = keys;
       next();
     },
     perMinute(requestsPerMinute, {

@@ -1,6 +1,7 @@
 import cors from 'cors';
 import express, {type Express, type Response} from 'express';
 import {MAX_BODY_BYTES} from '../../../core/sync/limits';
+import {isTaken} from '../../../core/sync/protocol';
 import {cursorAt} from '../../../core/sync/space';
 import type {Log} from '../log';
 import type {Verifiers} from '../receipts/types';
@@ -59,7 +60,7 @@ export function createApp({db, verifiers, log, settings}: AppParts): Express {
       maxSpaceBytes: settings.MAX_SPACE_BYTES,
     });
     const {results} = reply;
-    const noneTaken = results.length > 0 && !results.includes('saved');
+    const noneTaken = results.length > 0 && !results.some(isTaken);
     response.status(noneTaken ? 422 : 200).json(reply);
   });
 

@@ -37,7 +37,6 @@ function tampered() {
 }
 
 test.each([
-  ['a revoked purchase', 403, signed({revocationDate: Date.UTC(2026, 1, 1)})],
   ['another product', 403, signed({productId: 'tip'})],
   ['another app', 401, signed({bundleId: 'other'})],
   ['another chain', 401, createAppStore().sign(BOUGHT)],
@@ -64,6 +63,17 @@ test("an outage of Apple's certificate check gets 503, which does not stop sync"
 });
 
 onEachDatabase(kind => {
+  test('a revoked purchase gets 403, but can still erase its space', async () => {
+    const {url, call} = await serve(kind, {}, {apple});
+    const client = createHttpSyncClient(url, {store: 'apple', token: signed()});
+    await client.push([aGame()]);
+    const revoked = `apple:${signed({revocationDate: Date.UTC(2026, 1, 1)})}`;
+    expect((await call('GET /v1/pull', revoked)).status).toBe(403);
+    expect((await call('POST /v1/push', revoked, '{}')).status).toBe(403);
+    await call('DELETE /v1/space', revoked);
+    expect((await client.pull(null)).changes).toEqual([]);
+  });
+
   test("either id leads to the buyer's space, and a sandbox or another buyer does not", async () => {
     const {url} = await serve(kind, {}, {apple});
     const client = changes =>

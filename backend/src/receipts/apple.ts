@@ -55,13 +55,14 @@ export function appleVerifier(options: AppleOptions): Verifier {
     if (!originalTransactionId) {
       throw new Refusal('badReceipt');
     }
-    // The library checks neither of these.
-    if (transaction.productId !== productId || transaction.revocationDate) {
+    // The library checks neither the product nor a revocation.
+    if (transaction.productId !== productId) {
       throw new Refusal('notPaid');
     }
     const original = `original ${originalTransactionId}`;
     return {
       environment: String(environment),
+      paid: transaction.revocationDate === undefined,
       ids: appTransactionId
         ? [`app ${appTransactionId}`, original]
         : [original],

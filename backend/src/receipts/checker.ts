@@ -11,20 +11,25 @@ const REMEMBERED_RECEIPTS = 50_000;
 const hash = (text: string): string =>
   createHash('sha256').update(text).digest('base64url');
 
-export interface ReceiptChecker {
-  /** Whether `keysOf` can answer without asking a store. */
-  remembers(authorization: string): boolean;
+export interface Holder {
   /** Hashes that lead to the buyer's space. */
-  keysOf(authorization: string): Promise<string[]>;
+  keys: string[];
+  paid: boolean;
+}
+
+export interface ReceiptChecker {
+  /** Whether `holderOf` can answer without asking a store. */
+  remembers(authorization: string): boolean;
+  holderOf(authorization: string): Promise<Holder>;
 }
 
 export function createReceiptChecker(verifiers: Verifiers): ReceiptChecker {
-  const verified = new LRUCache<string, string[]>({
+  const verified = new LRUCache<string, Holder>({
     max: REMEMBERED_RECEIPTS,
     ttl: TRUST_MS,
   });
 
-  async function verify(authorization: string): Promise<string[]> {
+  async function verify(authorization: string): Promise<Holder> {
     const [, store, token] = /^Bearer (\w+):(\S+)$/i.exec(authorization) ?? [];
     const receipt = receiptSchema.safeParse({store, token}).data;
     if (!receipt) {
@@ -34,15 +39,17 @@ export function createReceiptChecker(verifiers: Verifiers): ReceiptChecker {
     if (!verifier) {
       throw new Refusal('unknownStore');
     }
-    const {environment, ids} = await verifier(receipt.token);
+    const {environment, ids, paid} = await verifier(receipt.token);
     const keys = ids.map(id => hash(`${store} ${environment} ${id}`));
-    verified.set(hash(authorization), keys);
-    return keys;
+    if (paid) {
+      verified.set(hash(authorization), {keys, paid});
+    }
+    return {keys, paid};
   }
 
   return {
     remembers: authorization => verified.has(hash(authorization)),
-    keysOf: async authorization =>
+    holderOf: async authorization =>
       verified.get(hash(authorization)) ?? verify(authorization),
   };
 }

@@ -42,7 +42,11 @@ test('a test purchase has an environment of its own', async () => {
     purchaseState: 0,
     purchaseType: 0,
   });
-  expect(await google(TOKEN)).toEqual({environment: 'Sandbox', ids: [TOKEN]});
+  expect(await google(TOKEN)).toEqual({
+    environment: 'Sandbox',
+    ids: [TOKEN],
+    paid: true,
+  });
 });
 
 test.each([

@@ -65,11 +65,14 @@ export function googleVerifier(options: GoogleOptions): Verifier {
           ? new Refusal('badReceipt')
           : new Refusal('storeUnavailable', error);
       });
-    const otherProduct = data.productId && data.productId !== productId;
-    if (data.purchaseState !== PURCHASED || otherProduct) {
+    if (data.productId && data.productId !== productId) {
       throw new Refusal('notPaid');
     }
     const isTest = data.purchaseType === TEST_PURCHASE;
-    return {environment: isTest ? 'Sandbox' : 'Production', ids: [token]};
+    return {
+      environment: isTest ? 'Sandbox' : 'Production',
+      ids: [token],
+      paid: data.purchaseState === PURCHASED,
+    };
   };
 }

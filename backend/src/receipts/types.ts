@@ -5,6 +5,8 @@ export interface Buyer {
   environment: string;
   /** Verified ids of the purchase, the most lasting first. */
   ids: string[];
+  /** False once refunded, and while the payment is pending. */
+  paid: boolean;
 }
 
 /** Rejects with a `Refusal`. */

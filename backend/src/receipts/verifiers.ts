@@ -25,7 +25,11 @@ export function verifiersFor(settings: Settings): Verifiers {
     verifiers.google = googleVerifier({...product, auth});
   }
   if (settings.localReceipts) {
-    verifiers.local = async token => ({environment: 'Local', ids: [token]});
+    verifiers.local = async token => ({
+      environment: 'Local',
+      ids: [token],
+      paid: true,
+    });
   }
   return verifiers;
 }

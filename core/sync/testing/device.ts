@@ -39,7 +39,7 @@ export class Device implements Replica {
     return change;
   }
 
-  sync(checkpoint = async () => {}) {
+  sync(checkpoint = () => {}) {
     return exchange({
       client: this.client,
       replica: this,

@@ -58,6 +58,17 @@ export const addNote = (note: string): Command => ({
   facts: {period: 1, gameClockMs: 0, note},
 });
 
+/** Valid, but above the limit for one record. */
+export function hugeGame(): Game {
+  const game = edited(shortGame('huge'), PLAYED_AT, addNote('x'.repeat(2000)));
+  const events = Array.from({length: 550}, (_, seq) => ({
+    ...game.events.at(-1)!,
+    id: `note-${seq}`,
+    seq,
+  }));
+  return {...game, events};
+}
+
 export const aGame = (id = 'game'): Change => gameChange(shortGame(id));
 
 export const aProfile = (

@@ -16,6 +16,8 @@ import {profilesSchema, profilesSlice} from './profiles';
 import {purchaseSlice} from './purchase/slice';
 import {settingsSchema, settingsSlice} from './settings';
 import {signatureSlice, signatureStateSchema} from './signature';
+import {revisionsSchema, revisionsSlice, stampEdits} from './sync/revisions';
+import {syncSchema, syncSlice} from './sync/slice';
 
 const rootReducer = (vault: Vault) =>
   combineReducers({
@@ -26,6 +28,8 @@ const rootReducer = (vault: Vault) =>
     profiles: persisted(vault, profilesSlice, profilesSchema),
     settings: persisted(vault, settingsSlice, settingsSchema),
     signature: persisted(vault, signatureSlice, signatureStateSchema),
+    revisions: persisted(vault, revisionsSlice, revisionsSchema),
+    sync: persisted(vault, syncSlice, syncSchema),
   });
 
 export type RootState = ReturnType<ReturnType<typeof rootReducer>>;
@@ -49,6 +53,6 @@ export function createAppStore(services: Services): AppStore {
         // Both checks walk the whole live game on every tap.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(stampEdits(services.time)),
   });
 }

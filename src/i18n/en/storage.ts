@@ -7,6 +7,8 @@ const PARTS: Record<string, string> = {
   digest: 'Part of the statistics',
   profiles: 'The list of rule profiles',
   settings: 'The record of your settings',
+  sync: 'The state of cloud sync',
+  revisions: 'The list of changes for cloud sync',
   signature: 'Your signature',
 };
 

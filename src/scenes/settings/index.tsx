@@ -6,6 +6,7 @@ import {Text} from 'components/Text';
 import {PurchasePanel} from 'features/purchase/PurchasePanel';
 import {EditionPicker, ProfilePicker} from 'features/rulePickers';
 import {StorageNotices} from 'features/storageNotices';
+import {SyncPanel} from 'features/sync/SyncPanel';
 import {disclaimerText} from 'i18n/en/disclaimer';
 import {settingsText} from 'i18n/en/settings';
 import type {ReactElement} from 'react';
@@ -44,6 +45,7 @@ export function SettingsScene(): ReactElement {
         </>
         <>
           <PurchasePanel />
+          <SyncPanel />
           <Panel title={about.dataTitle}>
             <Text variant="small" testID="data-notice">
               {about.data}

@@ -11,6 +11,7 @@ import {
 } from 'core/sync/testing/records';
 import {
   edited,
+  hugeGame,
   PLAYED_AT,
   playedAt,
   setPoints,
@@ -88,7 +89,7 @@ export function describeSyncClient(clients: Clients) {
       aProfile('p', 'New'),
       aProfile('p', 'Old', PLAYED_AT - 1),
     ]);
-    expect(again).toMatchObject({results: ['saved', 'saved'], cursor});
+    expect(again).toMatchObject({results: ['saved', 'merged'], cursor});
     expect(decoded(await client.pull(null))).toEqual([aProfile('p', 'New')]);
   });
 
@@ -118,7 +119,7 @@ export function describeSyncClient(clients: Clients) {
       aProfile('nameless', ''),
       aProfile('good'),
       aProfile('early', 'Early', Date.now() + 86_400_000),
-      aSignature('M1 1'.repeat(270_000)),
+      gameChange(hugeGame()),
     ]);
     expect(results).toEqual(['invalid', 'saved', 'fromTheFuture', 'tooLarge']);
     expect((await client.push([aProfile('nameless', '')])).results).toEqual([

@@ -1,0 +1,82 @@
+import {useAppDispatch, useAppSelector, useServices} from 'data/redux/hooks';
+import {selectQueue} from 'data/redux/sync/replica';
+import {syncAsked, syncTurnedOff, syncTurnedOn} from 'data/redux/sync/slice';
+import {selectSyncStatus, type SyncStatus} from 'data/redux/sync/status';
+import {eraseCloudData, selectErasingReceipt} from 'data/redux/sync/thunks';
+import {showToast} from 'components/Toast';
+import {useGate} from 'features/access';
+import {syncText} from 'i18n/en/sync';
+import {useState} from 'react';
+
+type Question = 'turnOn' | 'erase';
+type Erasure = keyof typeof syncText.erasure;
+
+export interface SyncModel {
+  enabled: boolean;
+  status: SyncStatus | 'noServer';
+  syncedAt: number | null;
+  waiting: number;
+  turnedDown: number;
+  hasUnreadable: boolean;
+  canSyncNow: boolean;
+  canErase: boolean;
+  question: Question | null;
+  erasure: Erasure | null;
+  toggle(on: boolean): void;
+  syncNow(): void;
+  ask(question: Question | null): void;
+  confirm(): void;
+}
+
+export function useSync(): SyncModel {
+  const dispatch = useAppDispatch();
+  const gate = useGate();
+  const {cloud} = useServices();
+  const sync = useAppSelector(state => state.sync);
+  const status = useAppSelector(selectSyncStatus);
+  const waiting = useAppSelector(state => selectQueue(state).length);
+  const clockRunning = useAppSelector(state => !!state.live.game?.clockRunning);
+  const receipt = useAppSelector(selectErasingReceipt);
+  const [question, ask] = useState<Question | null>(null);
+  const [erasure, setErasure] = useState<Erasure | null>(null);
+  const enabled = sync.enabled && cloud !== null;
+
+  function toggle(on: boolean): void {
+    if (!cloud) {
+      showToast(syncText.noServerToast);
+    } else if (!on) {
+      dispatch(syncTurnedOff());
+    } else if (erasure !== 'running') {
+      gate('sync', () => ask('turnOn'));
+    }
+  }
+
+  function confirm(): void {
+    ask(null);
+    if (question === 'turnOn') {
+      setErasure(null);
+      dispatch(syncTurnedOn());
+    } else if (cloud && receipt) {
+      setErasure('running');
+      void dispatch(eraseCloudData(cloud, receipt)).then(setErasure);
+    }
+  }
+
+  return {
+    enabled,
+    status: cloud ? status : 'noServer',
+    syncedAt: sync.syncedAt,
+    waiting: waiting - sync.turnedDown,
+    turnedDown: sync.turnedDown,
+    hasUnreadable: sync.ledger.unreadableAfter !== null,
+    canSyncNow:
+      !clockRunning && !['syncing', 'unpaid', 'storage'].includes(status),
+    canErase: cloud !== null && receipt !== null,
+    question,
+    erasure,
+    toggle,
+    syncNow: () => dispatch(syncAsked()),
+    ask,
+    confirm,
+  };
+}

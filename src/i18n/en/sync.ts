@@ -1,0 +1,76 @@
+import dayjs from 'dayjs';
+
+const changes = (count: number): string =>
+  count === 1 ? '1 change' : `${count} changes`;
+
+const toasts: Record<string, string | undefined> = {
+  refused: 'Sync has stopped. See Settings.',
+  erased: 'Cloud data was deleted, so sync is off.',
+  full: 'Your cloud space is full. See Settings.',
+};
+
+export const syncText = {
+  title: 'Cloud sync',
+  toggle: 'Sync between my devices',
+  syncNow: 'Sync now',
+  erase: 'Delete cloud data',
+  noServerToast: 'No sync server is set up.',
+  toasts,
+  status: {
+    noServer:
+      'No sync server is set up in this build, so sync cannot be turned on.',
+    off: 'Off. Nothing leaves this device. Sync is part of the full version.',
+    erasedElsewhere:
+      'Your cloud data was deleted on another device, so sync is off. Everything on this device is intact.',
+    unpaid: 'Sync needs the full version. Restore your purchase to carry on.',
+    paused: 'Paused until the live game is finished',
+    syncing: 'Syncing…',
+    queued: 'Waiting to sync',
+    upToDate: 'Up to date',
+    unreachable: 'Waiting for network',
+    refused:
+      'Sync has stopped: the server did not accept your purchase. Everything on this device is intact. Tap Sync now to try again.',
+    full: 'Your cloud space is full. New changes stay on this device until you delete some games.',
+    incompatible:
+      'The sync server does not understand this version of the app. Update the app. Your changes are kept.',
+    storage:
+      'Sync is on hold, since some saved data could not be read. Restart the app.',
+    failed:
+      'Sync ran into a problem, and will try again. Your changes are kept.',
+  },
+  detail(waiting: number, syncedAt: number | null): string {
+    const last =
+      syncedAt === null
+        ? 'Not synced yet.'
+        : `Last synced ${dayjs(syncedAt).format('D MMM YYYY, HH:mm')}.`;
+    return waiting > 0 ? `${changes(waiting)} to send. ${last}` : last;
+  },
+  turnedDown: (count: number): string =>
+    `The server turned down ${changes(count)}, now kept on this device alone. Tap Sync now to try again.`,
+  unreadable:
+    'Some cloud data could not be read and was skipped. Update the app to get it.',
+  questions: {
+    turnOn: {
+      title: 'Turn on sync?',
+      message:
+        'These leave this device, and are stored on the app’s sync server:\n\n' +
+        '• Finished games, with team and player names and incident notes. Players may be minors.\n' +
+        '• Your rule profiles and your signature.\n\n' +
+        'Your store receipt is sent to find your private space. Live games and study progress stay here. You can delete your cloud data at any time.',
+      confirmLabel: 'Turn on',
+    },
+    erase: {
+      title: 'Delete your cloud data?',
+      message:
+        'Your games, profiles and signature are deleted from the server, and sync turns off on all your devices. Each device keeps its own copy.',
+      confirmLabel: 'Delete',
+    },
+  },
+  erasure: {
+    running: 'Deleting…',
+    done: 'Your cloud data is deleted. Everything on this device is intact.',
+    refused: 'Not deleted: the server did not accept your purchase.',
+    failed:
+      'Not deleted: the server could not be reached. Sync is off. Try again when you are online.',
+  },
+} as const;
