@@ -33,7 +33,7 @@ export function parseShirtNumber(typed: string): string | null {
   return SHIRT_NUMBER.test(number) ? number : null;
 }
 
-const isNumeric = (token: string): boolean => /^\d/.test(token);
+const isNumeric = (token: string): boolean => /^-?\d/.test(token);
 
 /** A line as numbers and the names between them. */
 function partsOf(line: string): string[] {

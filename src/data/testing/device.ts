@@ -80,7 +80,10 @@ export class Device {
 
   /** Ends the app with no warning. It clears every timer, other devices' too. */
   kill() {
+    const now = Date.now();
+    // This also puts Jest's clock back to its start.
     jest.clearAllTimers();
+    jest.setSystemTime(now);
     this.listeners = [];
   }
 }

@@ -22,8 +22,11 @@ function describe(game: Game, {kind, team, playerId}: Cue): string {
   }
 }
 
-export const cueText = {
-  describe,
-  describeAll: (game: Game, cues: Cue[]): string =>
-    [...new Set(cues.map(cue => describe(game, cue)))].join('. '),
-};
+/** Cues that fell together or in one gap. A warning says nothing once its countdown is over. */
+function describeAll(game: Game, cues: Cue[]): string {
+  const over = cues.some(({kind}) => kind === 'countdownEnd');
+  const news = cues.filter(({kind}) => !over || kind !== 'warning');
+  return [...new Set(news.map(cue => describe(game, cue)))].join('. ');
+}
+
+export const cueText = {describe, describeAll};

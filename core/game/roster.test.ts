@@ -1,0 +1,50 @@
+import {parseRoster, rosterText} from './roster';
+
+const read = (text: string) => {
+  const {players, error} = parseRoster(text);
+  return error ?? rosterText(players).replace(/\n/g, '|');
+};
+
+test.each([
+  ['4 5 00', '4 5 00'],
+  ['4,5, 0;00', '4 5 0 00'],
+  ['#4 #5\n\n07', '4 5 7'],
+  ['7 Ana', '7 Ana'],
+  ['#7, Ana', '7 Ana'],
+  ['Ana 7', '7 Ana'],
+  ['Ana María (7)', '7 Ana María'],
+  ['7. Ana\n8) Bo\n9 - Cy\n10: Di\n11-Ed', '7 Ana|8 Bo|9 Cy|10 Di|11 Ed'],
+  ["- No. 7 Ana O'Neil-Li", "7 Ana O'Neil-Li"],
+  ['4 Ana, 5 Bo', '4 Ana|5 Bo'],
+  ['No.\tName\r\n7\tAna\r\n\t\r\n00\tBo\t\r\n', '7 Ana|00 Bo'],
+  ['"7","Li, Ana"\n"8";"Bo"', '7 Li Ana|8 Bo'],
+  ['7.0\tAna', '7 Ana'],
+  ['\uFEFF7\u00A0Ana', '7 Ana'],
+  ['Harbour U14 2026/27\n\nNumber Name\n7 Ana\n8', '7 Ana|8'],
+  ['Under 14 girls\n7 Ана\n8 李娜', '7 Ана|8 李娜'],
+  ['  \n', ''],
+])('%j reads as %s', (text, roster) => {
+  expect(read(text)).toBe(roster);
+});
+
+test.each([
+  ['4 5 4', 'duplicateNumber', '4'],
+  ['7 Ana\n07 Bo', 'duplicateNumber', '7'],
+  ['100 Ana\n7 Bo', 'badNumber', '100'],
+  ['4 7a', 'badNumber', '7a'],
+  ['4 7.5', 'badNumber', '7.5'],
+  ['4 -7', 'badNumber', '-7'],
+  ['000', 'badNumber', '000'],
+  ['7 Ana\nBo', 'noNumber', 'Bo'],
+  ['Ana', 'noNumber', 'Ana'],
+  ['1\t7\tAna', 'ambiguousLine', '1 7 Ana'],
+  [`7 ${'a'.repeat(31)}`, 'nameTooLong', 'a'.repeat(31)],
+  [[...Array(16).keys()].join(' '), 'tooManyPlayers', '15'],
+  ['7 '.repeat(100_000), 'textTooLong', ''],
+])('roster %# is refused, naming the cause', (text, kind, subject) => {
+  expect(read(text)).toEqual({kind, subject});
+});
+
+test('a line taken for a title is reported', () => {
+  expect(parseRoster('Harbour\n7 Ana').headings).toEqual(['Harbour']);
+});

@@ -1,0 +1,212 @@
+import {canKeepTime, redoTarget} from './commands/undo';
+import {activeCountdown} from './countdown';
+import {hasNextPeriod} from './standing';
+import {NO_SHOT_CLOCK, Table} from './testing/table';
+import {totalsOf} from './totals';
+
+const full = {type: 'resetShot', length: 'full'} as const;
+const timeout = {type: 'timeout', team: 'home'} as const;
+
+/** A basket at 09:55 with 19 to shoot, and the clocks running 4 s later. */
+const afterBasket = () =>
+  new Table().do('startStop').wait(5).score('home', '7', 2).wait(4);
+
+describe('Undo', () => {
+  test('marks the entry, and restores clocks that keep running', () => {
+    const table = afterBasket().do('undo');
+    expect([table.points, table.last.undone]).toEqual(['0-0', true]);
+    expect(table.board).toBe('09:55 19 running');
+    expect(table.try({type: 'undo'})).toBe('nothingToUndo');
+  });
+
+  test('goes back across a period end, and stops the clocks to do so', () => {
+    const table = afterBasket()
+      .do('endPeriod', 'nextPeriod')
+      .wait(1)
+      .do('startStop')
+      .wait(3);
+    expect([table.do('undo').board, table.game.currentPeriod]).toEqual([
+      '0.0 stopped',
+      1,
+    ]);
+    expect(table.do('undo').board).toBe('09:51 15 stopped');
+    expect(activeCountdown(table.game)).toBeNull();
+  });
+
+  test('a period whose end was undone at 0.0 does not end again', () => {
+    const table = new Table()
+      .set('1')
+      .do('startStop')
+      .wait(2)
+      .do('undo')
+      .wait(5);
+    expect([table.cueKinds, hasNextPeriod(table.game)]).toEqual([
+      ['periodEnd'],
+      true,
+    ]);
+    expect(table.do('nextPeriod').game.currentPeriod).toBe(2);
+  });
+
+  test('a running shot clock restored to under 3 s comes back held', () => {
+    const table = new Table()
+      .do('startStop')
+      .wait(22)
+      .do(full)
+      .wait(1)
+      .do('undo');
+    expect(table.wait(10).board).toBe('09:28 2.0 held running');
+    expect(table.cueKinds).toEqual([]);
+  });
+
+  test('of a time-out ends its countdown', () => {
+    const table = new Table().do(timeout, 'undo').wait(70);
+    expect([activeCountdown(table.game), table.cueKinds]).toEqual([null, []]);
+  });
+
+  test('of an arrow change or a correction moves no clock', () => {
+    const table = afterBasket();
+    table.do({type: 'correct', eventId: table.last.id, changes: {points: 3}});
+    table.do({type: 'possession', team: 'away'}).wait(2);
+    expect(totalsOf(table.game).arrow).toBe('away');
+    expect(table.do('undo', 'undo').board).toBe('09:49 13 running');
+    expect([table.points, totalsOf(table.game).arrow]).toEqual(['2-0', null]);
+    expect(canKeepTime(table.game)).toBe(false);
+  });
+});
+
+describe('Keep time', () => {
+  test('gives back what was rewound, also after later entries', () => {
+    const table = afterBasket()
+      .do('undo')
+      .wait(2)
+      .score('home', '9', 2)
+      .wait(1);
+    expect(table.do('keepTime').board).toBe('09:48 12 running');
+    expect(canKeepTime(table.game)).toBe(false);
+  });
+
+  test('honours Starts, Stops and resets made since', () => {
+    const table = afterBasket()
+      .do('undo')
+      .wait(1)
+      .do('startStop')
+      .wait(30)
+      .do(full)
+      .run(2);
+    expect(table.do('keepTime').board).toBe('09:48 22 stopped');
+  });
+
+  test('adds up over several Undos, a reset among them', () => {
+    const table = afterBasket().do(full).wait(3).do('undo');
+    expect(canKeepTime(table.game)).toBe(false);
+    expect(table.do('undo', 'keepTime').board).toBe('09:48 21 running');
+  });
+
+  test('ends with a clock edit or a change of period', () => {
+    expect(canKeepTime(afterBasket().do('undo').set('9:00').game)).toBe(false);
+    expect(canKeepTime(afterBasket().do('undo').toPeriod(2).game)).toBe(false);
+  });
+
+  test('is not offered after undoing an edit or a period, nor with nothing to give', () => {
+    expect(canKeepTime(afterBasket().set('9:00').wait(2).do('undo').game)).toBe(
+      false,
+    );
+    expect(canKeepTime(new Table().toPeriod(2).run(5).do('undo').game)).toBe(
+      false,
+    );
+    expect(
+      canKeepTime(new Table().score('home', '4', 1).wait(9).do('undo').game),
+    ).toBe(false);
+  });
+
+  test('after a mistaken time-out, the clocks run on as if never stopped', () => {
+    const table = afterBasket().do(timeout).wait(3).do('undo').wait(1);
+    expect(table.board).toBe('09:51 15 stopped');
+    expect(table.do('keepTime').board).toBe('09:47 11 running');
+  });
+
+  test('also when the clocks were started again before the Undo', () => {
+    const table = afterBasket()
+      .do(timeout)
+      .wait(2)
+      .do('startStop')
+      .wait(1)
+      .do('undo');
+    expect(table.do('keepTime').board).toBe('09:48 12 running');
+  });
+
+  test('ends the period if the time given back was all that was left', () => {
+    const table = new Table(NO_SHOT_CLOCK)
+      .set('10')
+      .do('startStop')
+      .score('home', '4', 2);
+    table.wait(8).do('undo').wait(4).do('keepTime');
+    expect([table.board, table.cueKinds]).toEqual([
+      '0.0 stopped',
+      ['periodEnd'],
+    ]);
+  });
+});
+
+describe('Redo', () => {
+  test('restores the entry and the time, walking back through several Undos', () => {
+    const table = afterBasket()
+      .score('away', '4', 3)
+      .wait(1)
+      .do('undo', 'undo')
+      .wait(2);
+    expect([table.do('redo').points, table.board]).toEqual([
+      '2-0',
+      '09:48 12 running',
+    ]);
+    expect([table.do('redo').points, table.board]).toEqual([
+      '2-3',
+      '09:48 12 running',
+    ]);
+    expect(redoTarget(table.game)).toBeUndefined();
+  });
+
+  test('ends with any new entry', () => {
+    expect(afterBasket().do('undo', full).try({type: 'redo'})).toBe(
+      'offerGone',
+    );
+  });
+
+  test('brings back a reset as it would have run', () => {
+    const table = new Table()
+      .do('startStop')
+      .wait(22)
+      .do(full)
+      .wait(1)
+      .do('undo')
+      .wait(4);
+    expect(table.do('redo').board).toBe('09:33 19 running');
+  });
+
+  test('brings back a time-out with its countdown', () => {
+    const table = afterBasket()
+      .do(timeout)
+      .wait(5)
+      .do('undo')
+      .wait(5)
+      .do('redo')
+      .wait(40);
+    expect([table.board, table.cueKinds]).toEqual([
+      '09:51 15 stopped',
+      ['warning'],
+    ]);
+  });
+
+  test('brings back a period that was already running', () => {
+    const table = new Table()
+      .toPeriod(2)
+      .do('startStop')
+      .wait(5)
+      .do('undo')
+      .wait(2);
+    expect([table.do('redo').board, table.game.currentPeriod]).toEqual([
+      '09:53 17 running',
+      2,
+    ]);
+  });
+});
