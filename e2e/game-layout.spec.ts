@@ -1,0 +1,118 @@
+import type {Page} from '@playwright/test';
+import {
+  accessFaults,
+  el,
+  expect,
+  finishGame,
+  startGame,
+  tap,
+  test,
+} from './support/app';
+import {foul, score} from './support/game';
+
+const FIFTEEN = '00 0 4 5 7 8 9 10 11 12 14 15 21 23 33';
+const SIZES = [
+  [360, 640],
+  [360, 592],
+  [390, 844],
+  [640, 360],
+  [844, 390],
+  [768, 1024],
+  [1180, 820],
+] as const;
+
+/** Buttons that are too small, leave the window, or lie under something else. */
+const badTargets = (page: Page, selector = 'button') =>
+  page.evaluate(
+    query =>
+      [...document.querySelectorAll(query)]
+        .filter(button => button.checkVisibility())
+        .filter(button => {
+          const {x, y, width, height, right, bottom} =
+            button.getBoundingClientRect();
+          const inside =
+            x >= 0 && y >= 0 && right <= innerWidth && bottom <= innerHeight;
+          const onTop = document.elementFromPoint(
+            x + width / 2,
+            y + height / 2,
+          );
+          return (
+            Math.min(width, height) < 44 || !inside || !button.contains(onTop)
+          );
+        })
+        .map(button => button.getAttribute('aria-label')),
+    selector,
+  );
+
+for (const [width, height] of SIZES) {
+  test(`at ${width}x${height} everything fits, and no sheet covers the clocks or controls`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({width, height});
+    await page.goto('./');
+    await startGame(page, {home: FIFTEEN, away: FIFTEEN});
+    await expect(page.getByTestId(/^player-/)).toHaveCount(30);
+    expect(await badTargets(page)).toEqual([]);
+    await tap(page, 'player-home-7');
+    expect(await badTargets(page)).toEqual([]);
+    const vital = [
+      'edit-clocks',
+      'hold-shot',
+      'start-stop',
+      'undo',
+      'reset-full',
+    ]
+      .map(id => `[data-testid=${id}]`)
+      .join();
+    for (const opener of [
+      'open-log',
+      'edit-clocks',
+      'add-incident',
+      'end-period',
+      'game-menu',
+    ]) {
+      await tap(page, opener);
+      expect(await badTargets(page, vital), opener).toEqual([]);
+    }
+    await expect(el(page, 'end-game')).toBeInViewport({ratio: 1});
+  });
+}
+
+test('axe finds nothing serious from Home to Summary', async ({page}) => {
+  const check = async (...taps: string[]) => {
+    await tap(page, ...taps);
+    expect(await accessFaults(page), taps.join()).toEqual([]);
+  };
+  await page.goto('./');
+  await expect(el(page, 'new-game')).toBeVisible();
+  await check();
+  await check('new-game');
+  await tap(page, 'back');
+  await startGame(page);
+  await score(page, 'home-4', 2);
+  await foul(page, 'home-7', 5);
+  await check('player-home-5');
+  await check('open-log');
+  await check('insert-entry');
+  await check('edit-clocks');
+  await check('game-menu', 'take-over');
+  await finishGame(page);
+  await check();
+  await check('open-log');
+  await check('back', 'back');
+});
+
+test('a running clock is in no live region, so a screen reader is not talked over', async ({
+  page,
+}) => {
+  await page.goto('./');
+  await startGame(page);
+  await tap(page, 'start-stop');
+  const live = page.locator(
+    '[aria-live], [role=status], [role=alert], [role=log]',
+  );
+  await expect(live.getByTestId(/clock|countdown/)).toHaveCount(0);
+  await expect(el(page, 'edit-clocks')).toHaveAccessibleName(
+    /^Game clock \d\d:\d\d/,
+  );
+});
