@@ -1,9 +1,9 @@
 import {Text} from 'components/Text';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
-import {radius, space, TARGET} from 'theme/tokens';
+import {radius, space} from 'theme/tokens';
 import {toneFills, toneLabels} from 'theme/tones';
 
 /** Keep it under about 65 characters: a toast gets only the room that no control uses. */
@@ -38,19 +38,28 @@ export function ToastSlot({
 }: {
   style: StyleProp<ViewStyle>;
 }): ReactElement {
+  // In a browser the library's empty container would swallow taps, so the slot folds away.
+  const [shown, setShown] = useState(false);
   return (
-    <View style={[styles.slot, style]}>
-      <Toast config={config} topOffset={0} swipeable={false} />
+    <View style={[styles.slot, style, !shown && styles.folded]}>
+      <Toast
+        config={config}
+        topOffset={0}
+        swipeable={false}
+        onShow={() => setShown(true)}
+        onHide={() => setShown(false)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   slot: {position: 'absolute', overflow: 'hidden', pointerEvents: 'none'},
+  folded: {display: 'none'},
   toast: {
     width: '100%',
     maxWidth: 520,
-    minHeight: TARGET,
+    height: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: radius.md,

@@ -32,6 +32,7 @@ function Board(): ReactElement {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
   };
+  const firstLine = {height: (layout.pad.height - layout.gap) / 2};
   const board = (
     <View style={{width, height: layout.height}}>
       <HeaderStrip />
@@ -42,7 +43,7 @@ function Board(): ReactElement {
       <Sheets />
       <Pad />
       <Controls />
-      {focused && <ToastSlot style={layout.pad} />}
+      {focused && <ToastSlot style={[layout.pad, firstLine]} />}
     </View>
   );
   return (
