@@ -37,11 +37,16 @@ export function season(count: number): Game[] {
 }
 
 /** Writes entries to the app's IndexedDB, and gives back the values of `wanted`. */
-function transact(page: Page, entries: Disk, wanted: string[] | 'all') {
+function transact(
+  page: Page,
+  entries: Disk,
+  wanted: string[] | 'all',
+  database = 'basketball-referee',
+) {
   return page.evaluate(
-    ([json, keys]) =>
+    ([json, keys, name]) =>
       new Promise<Record<string, string>>((resolve, reject) => {
-        const opening = indexedDB.open('basketball-referee', 1);
+        const opening = indexedDB.open(name, 1);
         opening.onupgradeneeded = () =>
           opening.result.createObjectStore('entries');
         opening.onerror = reject;
@@ -69,7 +74,7 @@ function transact(page: Page, entries: Disk, wanted: string[] | 'all') {
           };
         };
       }),
-    [JSON.stringify(entries), wanted] as const,
+    [JSON.stringify(entries), wanted, database] as const,
   );
 }
 
@@ -84,3 +89,6 @@ export async function seedDisk(page: Page, entries: Disk, address = './') {
 
 export const readDisk = (page: Page, keys: string[] | 'all' = 'all') =>
   transact(page, {}, keys);
+
+export const readWatchDisk = (page: Page) =>
+  transact(page, {}, 'all', 'basketball-referee-watch');

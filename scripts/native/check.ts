@@ -4,8 +4,9 @@ import {IOS_SOURCES, iosProblems} from './ios';
 import {phoneProblems} from './phone';
 import {reactNative, report, scratchFolder} from './project';
 import {syntaxProblems} from './syntax';
+import {watchProblems} from './watch';
 
-const GRADLE_ROOTS = ['android'];
+const GRADLE_ROOTS = ['android', 'watch/android'];
 
 const generated = scratchFolder();
 reactNative(['codegen', '--source', 'app', '--outputPath', generated]);
@@ -15,6 +16,7 @@ report(
   [IOS_SOURCES, ...GRADLE_ROOTS].flatMap(syntaxProblems),
 );
 report('autolinking and entry points', phoneProblems());
+report('what Wear OS asks of the watch app', watchProblems());
 report('codegen', unimplementedSpecs(GRADLE_ROOTS, generated));
 report('ios', iosProblems(generated));
 for (const gradleRoot of GRADLE_ROOTS) {

@@ -9,15 +9,17 @@ import {storage} from './storage';
 import {cloud} from './sync';
 import {time} from './time';
 import type {Services} from './types';
+import {watchLink} from './watchLink';
 
 export const services: Services = {
   time,
   storage,
-  haptics: queued(vibrator),
+  haptics: queued(vibrator, time),
   alerts,
   lifecycle,
   keepAwake,
   billing,
   sharing,
   cloud,
+  watchLink,
 };

@@ -2,6 +2,7 @@ import type {Billing} from './billing/types';
 import type {GameServices} from './gameServices';
 import type {Sharing} from './sharing/types';
 import type {Cloud} from './sync/types';
+import type {WatchLink} from './watchLink/types';
 
 /** All that the phone app asks of its device. */
 export interface Services extends GameServices {
@@ -9,4 +10,5 @@ export interface Services extends GameServices {
   sharing: Sharing;
   /** Null where no backend address is configured. */
   cloud: Cloud | null;
+  watchLink: WatchLink | null;
 }

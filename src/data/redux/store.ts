@@ -18,6 +18,7 @@ import {settingsSchema, settingsSlice} from './settings';
 import {signatureSlice, signatureStateSchema} from './signature';
 import {revisionsSchema, revisionsSlice, stampEdits} from './sync/revisions';
 import {syncSchema, syncSlice} from './sync/slice';
+import {watchTransfersSlice} from './watchTransfers';
 
 const rootReducer = (vault: Vault) =>
   combineReducers({
@@ -30,6 +31,7 @@ const rootReducer = (vault: Vault) =>
     signature: persisted(vault, signatureSlice, signatureStateSchema),
     revisions: persisted(vault, revisionsSlice, revisionsSchema),
     sync: persisted(vault, syncSlice, syncSchema),
+    watchTransfers: watchTransfersSlice.reducer,
   });
 
 export type RootState = ReturnType<ReturnType<typeof rootReducer>>;

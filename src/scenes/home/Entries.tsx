@@ -1,6 +1,7 @@
 import {Button} from 'components/Button';
 import {Row} from 'components/Row';
 import {StorageNotices} from 'features/storageNotices';
+import {WatchNotice} from 'features/watchInbox/WatchNotice';
 import {homeText} from 'i18n/en/home';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
@@ -18,6 +19,7 @@ export function Entries({home}: {home: HomeModel}): ReactElement {
   return (
     <View style={styles.stack}>
       <StorageNotices />
+      <WatchNotice />
       {home.gameIsLive ? (
         <>
           <HeroButton

@@ -1,27 +1,27 @@
-import type {Pattern, Vibrator} from './types';
+import type {TimeService} from '../time/types';
+import type {Vibrator} from './types';
 
 /** Long enough that two patterns are not felt as one. */
 const PAUSE_MS = 400;
 
-/** A vibrator plays one pattern at a time, and a second would cut the first short. */
-export function queued(vibrator: Vibrator): Vibrator {
-  const queue: Pattern[] = [];
-  const playFirst = (): void => {
-    const [pattern] = queue;
-    if (!pattern) {
-      return;
-    }
-    vibrator.play(pattern);
-    const lengthMs = pattern.reduce((sum, ms) => sum + ms, PAUSE_MS);
-    setTimeout(() => {
-      queue.shift();
-      playFirst();
-    }, lengthMs);
-  };
+/**
+ * A vibrator plays one pattern at a time, and a second would cut the first short.
+ * A free vibrator is told by the time, since timers stand still in the background.
+ */
+export function queued(
+  vibrator: Vibrator,
+  time: Pick<TimeService, 'read'>,
+): Vibrator {
+  let freeAt = -Infinity;
   return {
     play(pattern) {
-      if (queue.push(pattern) === 1) {
-        playFirst();
+      const now = time.read().mono;
+      const waitMs = Math.max(0, freeAt - now);
+      freeAt = pattern.reduce((sum, ms) => sum + ms, now + waitMs + PAUSE_MS);
+      if (waitMs === 0) {
+        vibrator.play(pattern);
+      } else {
+        setTimeout(() => vibrator.play(pattern), waitMs);
       }
     },
   };

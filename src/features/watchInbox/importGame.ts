@@ -1,0 +1,46 @@
+import {
+  GAME_PATH,
+  MAX_TRANSFER_LENGTH,
+  transferSchema,
+  type Receipt,
+} from 'core/watch/transfer';
+import {saveGame} from 'data/redux/games/archive';
+import type {GameThunk} from 'data/redux/gameStore';
+import {unseal} from 'services/storage/envelope';
+import type {WatchLink} from 'services/watchLink/types';
+import * as z from 'zod';
+
+/** Outlives the game, so that a resend cannot revive a deleted one. */
+const importedKey = (id: string): string => `watchImport/${id}`;
+
+/** Stores a game from the link unless it ever has been. Null if there is no answer to give yet. */
+export const importGame =
+  (link: WatchLink, id: string): GameThunk<Promise<Receipt | null>> =>
+  async (dispatch, getState, {vault}) => {
+    const {status} = await vault.read(importedKey(id), z.literal(true));
+    if (status === 'unreadable') {
+      return null;
+    }
+    if (status === 'missing') {
+      const text = await link.get(GAME_PATH + id);
+      if (text === null) {
+        return null;
+      }
+      if (text.length > MAX_TRANSFER_LENGTH) {
+        return 'damaged';
+      }
+      const transfer = unseal(text, transferSchema(id));
+      if (transfer.status !== 'ok') {
+        return transfer.status;
+      }
+      // Cloud sync may have brought it first, with names added since.
+      if (!getState().games.index.some(listed => listed.id === id)) {
+        dispatch(saveGame(transfer.value));
+      }
+    }
+    if (status !== 'ok') {
+      vault.write(importedKey(id), 'true');
+    }
+    await vault.saved();
+    return 'stored';
+  };

@@ -1,0 +1,69 @@
+import {Touch, type TouchProps} from 'components/Touch';
+import {commonText} from 'i18n/en/common';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {opacity, radius, TARGET} from 'theme/tokens';
+import {toneFills, toneLabels, type Tone} from 'theme/tones';
+import {WIDTH} from './geometry';
+import {Label, type LabelSize} from './Label';
+
+export interface KeyProps extends Omit<TouchProps, 'aria-label'> {
+  label: string;
+  /** A small second line. */
+  hint?: string;
+  hintID?: string;
+  /** Read out after the label and the hint. */
+  spoken?: string;
+  size?: LabelSize;
+  width?: keyof typeof WIDTH;
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+export function Key(props: KeyProps): ReactElement {
+  const {label, hint, hintID, spoken, disabled, onAct, ...rest} = props;
+  const {size = 'word', width = 'third', tone = 'plain', ...touch} = rest;
+  return (
+    <Touch
+      {...touch}
+      aria-label={[label, hint, spoken].filter(Boolean).join(', ')}
+      aria-disabled={disabled}
+      onAct={timestamp => disabled || onAct(timestamp)}
+      style={[
+        keyStyles.key,
+        {width: WIDTH[width]},
+        toneFills[tone],
+        disabled && keyStyles.disabled,
+      ]}>
+      <Label size={size} style={toneLabels[tone]}>
+        {label}
+      </Label>
+      {hint !== undefined && (
+        <Label size="hint" testID={hintID} style={toneLabels[tone]}>
+          {hint}
+        </Label>
+      )}
+    </Touch>
+  );
+}
+
+export function BackKey({onAct}: {onAct(): void}): ReactElement {
+  return (
+    <Key label={commonText.back} width="narrow" testID="back" onAct={onAct} />
+  );
+}
+
+/** Keeps the place of a key that is absent, so that the others stay where they were. */
+export function NoKey(): ReactElement {
+  return <View style={keyStyles.key} />;
+}
+
+export const keyStyles = StyleSheet.create({
+  key: {
+    width: TARGET,
+    height: TARGET,
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  disabled: {opacity: opacity.disabled},
+});

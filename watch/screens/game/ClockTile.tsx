@@ -1,0 +1,80 @@
+import {Touch} from 'components/Touch';
+import {isPeriodOver, readClocks} from 'core/game/clocks';
+import {countdownText, gameClockText, shotClockText} from 'core/game/clockText';
+import {activeCountdown} from 'core/game/countdown';
+import type {Game} from 'core/game/model';
+import {periodLabel} from 'core/rules/periods';
+import {useLiveGame, useTimed} from 'features/liveClock';
+import {watchText} from 'i18n/en/watch';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Label} from '../../parts/Label';
+import {startOrStop} from '../../store/actions';
+import {useWatchDispatch} from '../../store/state';
+import {styles} from './styles';
+
+function stateOf(game: Game): 'over' | 'running' | 'stopped' {
+  if (isPeriodOver(game)) {
+    return 'over';
+  }
+  return game.clockRunning ? 'running' : 'stopped';
+}
+
+const gameTimeOf = (game: Game, now: number): string =>
+  gameClockText(readClocks(game, now).gameMs);
+
+function shotTimeOf(game: Game, now: number): string | null {
+  const {shotMs} = readClocks(game, now);
+  return shotMs === null ? null : shotClockText(shotMs);
+}
+
+function countdownOf(game: Game, now: number): string | null {
+  const leftMs = (activeCountdown(game)?.endsAt ?? now) - now;
+  return leftMs > 0 ? countdownText(leftMs) : null;
+}
+
+/** Both clocks, which are also the one large Start/Stop target. Only this redraws as time passes. */
+export function ClockTile(): ReactElement {
+  const dispatch = useWatchDispatch();
+  const state = useLiveGame(stateOf);
+  const held = useLiveGame(game => game.shotHeld);
+  const period = useLiveGame(game =>
+    periodLabel(game.profileSnapshot, game.currentPeriod),
+  );
+  const gameTime = useTimed(gameTimeOf);
+  const shotTime = useTimed(shotTimeOf);
+  const countdown = useTimed(countdownOf);
+  const action = watchText.board.press[state];
+  const read = [period, countdown ?? action, gameTime, shotTime];
+  return (
+    <Touch
+      instant
+      aria-label={[countdown && action, ...read].filter(Boolean).join(', ')}
+      testID="start-stop"
+      style={[styles.clocks, styles[state]]}
+      onAct={timestamp => dispatch(startOrStop(timestamp))}>
+      <View style={styles.status}>
+        <Label size="small" testID="period">
+          {period}
+        </Label>
+        {countdown ? (
+          <Label size="small" colour="gold" testID="countdown">
+            {countdown}
+          </Label>
+        ) : (
+          <Label size="small" colour={state === 'stopped' ? 'good' : 'muted'}>
+            {action}
+          </Label>
+        )}
+      </View>
+      <Label size="clock" testID="game-clock" style={styles.digits}>
+        {gameTime}
+      </Label>
+      {shotTime && (
+        <Label size="figure" testID="shot-clock" style={held && styles.held}>
+          {shotTime}
+        </Label>
+      )}
+    </Touch>
+  );
+}

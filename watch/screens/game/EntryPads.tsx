@@ -1,0 +1,148 @@
+import type {Command} from 'core/game/commands/types';
+import {latestEntries} from 'core/game/log';
+import {teamName, type Points, type Team} from 'core/game/model';
+import {readClocks} from 'core/game/clocks';
+import {timeoutsLeft} from 'core/game/standing';
+import {foulKindsFor} from 'core/rules/editions';
+import {useLiveGame, useTimed} from 'features/liveClock';
+import {FOUL_WORDS} from 'i18n/en/entries';
+import {watchText} from 'i18n/en/watch';
+import type {ReactElement} from 'react';
+import {BackKey, Key} from '../../parts/Key';
+import {Pad} from '../../parts/Pad';
+import type {Controls, Purpose} from './viewModel';
+
+const text = watchText.team;
+const POINTS: Points[] = [1, 2, 3];
+
+interface Props {
+  team: Team;
+  controls: Controls;
+}
+
+function PointKeys({onPick}: {onPick(points: Points): void}): ReactElement[] {
+  return POINTS.map(points => (
+    <Key
+      key={points}
+      label={`+${points}`}
+      size="figure"
+      tone="green"
+      testID={`points-${points}`}
+      onAct={() => onPick(points)}
+    />
+  ));
+}
+
+export function TeamPad({team, controls}: Props): ReactElement {
+  const name = useLiveGame(game => teamName(game, team));
+  const left = useTimed((game, now) =>
+    timeoutsLeft(game, team, readClocks(game, now).gameMs),
+  );
+  const lastScore = useLiveGame(
+    game =>
+      latestEntries(game, 1, e => e.type === 'score' && e.team === team)[0],
+  );
+  const askShirt = (purpose: Purpose): void =>
+    controls.open({name: 'shirt', team, purpose});
+  return (
+    <Pad
+      title={name}
+      foot={
+        <>
+          <BackKey onAct={controls.close} />
+          {lastScore?.points && lastScore.playerId === null && (
+            <Key
+              label={text.addScorer}
+              hint={text.addScorerHint(lastScore.points)}
+              spoken={text.addScorerSpoken}
+              width="narrow"
+              testID="add-scorer"
+              onAct={() => askShirt({eventId: lastScore.id})}
+            />
+          )}
+        </>
+      }>
+      <PointKeys
+        onPick={points =>
+          controls.play({type: 'score', team, playerId: null, points})
+        }
+      />
+      <Key
+        label={text.foul}
+        tone="accent"
+        testID="foul"
+        onAct={() => askShirt('foul')}
+      />
+      <Key
+        label={text.scorer}
+        hint={text.scorerHint}
+        testID="scorer"
+        onAct={() => askShirt('points')}
+      />
+      <Key
+        label={text.timeout}
+        hint={text.timeoutsLeft(left)}
+        spoken={text.timeoutSpoken}
+        testID={`timeout-${team}`}
+        onAct={() => controls.play({type: 'timeout', team})}
+      />
+    </Pad>
+  );
+}
+
+export function PointsPad(props: Props & {number: string}): ReactElement {
+  const {team, number, controls} = props;
+  const name = useLiveGame(game => teamName(game, team));
+  return (
+    <Pad title={`${name} #${number}`} foot={<BackKey onAct={controls.close} />}>
+      <PointKeys
+        onPick={points =>
+          controls.playForShirt(team, number, playerId => ({
+            type: 'score',
+            team,
+            playerId,
+            points,
+          }))
+        }
+      />
+    </Pad>
+  );
+}
+
+export function FoulPad(props: Props & {number: string | null}): ReactElement {
+  const {team, number, controls} = props;
+  const name = useLiveGame(game => teamName(game, team));
+  const kinds = useLiveGame(game =>
+    foulKindsFor(game.profileSnapshot.edition, number),
+  );
+  const who = number === null ? watchText.shirt.bench : `#${number}`;
+  return (
+    <Pad title={`${name} ${who}`} foot={<BackKey onAct={controls.close} />}>
+      {kinds.map(foulKind => {
+        const foul = (playerId: string | null): Command => ({
+          type: 'foul',
+          team,
+          playerId,
+          foulKind,
+        });
+        return (
+          <Key
+            key={foulKind}
+            label={foulKind}
+            hint={FOUL_WORDS[foulKind].hint}
+            spoken={FOUL_WORDS[foulKind].name}
+            size="figure"
+            width={kinds.length > 4 ? 'third' : 'half'}
+            tone={foulKind === 'P' ? 'accent' : 'plain'}
+            testID={`foul-${foulKind}`}
+            onAct={() =>
+              number === null
+                ? controls.play(foul(null))
+                : controls.playForShirt(team, number, foul)
+            }
+          />
+        );
+      })}
+    </Pad>
+  );
+}

@@ -1,0 +1,122 @@
+import {hasShotClock, isPeriodOver} from 'core/game/clocks';
+import type {ClockName} from 'core/game/commands/types';
+import {canKeepTime, redoTarget} from 'core/game/commands/undo';
+import {useLiveGame} from 'features/liveClock';
+import {commonText} from 'i18n/en/common';
+import {watchText} from 'i18n/en/watch';
+import type {ReactElement} from 'react';
+import {BackKey, Key, type KeyProps} from '../../parts/Key';
+import {Message} from '../../parts/Message';
+import {Grid} from '../../parts/Pad';
+import type {Controls} from './viewModel';
+
+const text = watchText.menu;
+
+type Props = {controls: Controls} & Pick<KeyProps, 'width' | 'disabled'>;
+
+export function LockKey({controls, ...key}: Props): ReactElement {
+  return (
+    <Key
+      {...key}
+      label={watchText.lock.lock}
+      spoken={watchText.lock.lockSpoken}
+      testID="lock"
+      onAct={controls.lock}
+    />
+  );
+}
+
+export function ClockKey({
+  controls,
+  clock,
+  ...key
+}: Props & {clock: ClockName}): ReactElement {
+  return (
+    <Key
+      {...key}
+      label={text.clocks[clock]}
+      hint={text.clockHint}
+      testID={clock === 'game' ? 'edit-clocks' : 'edit-shot'}
+      onAct={() => controls.open({name: 'clock', clock})}
+    />
+  );
+}
+
+export function Menu({controls}: {controls: Controls}): ReactElement {
+  const game = useLiveGame(live => live);
+  const noShotClock = !hasShotClock(game);
+  return (
+    <Grid
+      head={
+        <>
+          <Key
+            label={text.keepTime}
+            hint={text.keepTimeHint}
+            width="narrow"
+            tone={canKeepTime(game) ? 'amber' : 'plain'}
+            disabled={!canKeepTime(game)}
+            testID="keep-time"
+            onAct={() => controls.play({type: 'keepTime'})}
+          />
+          <Key
+            label={text.redo}
+            width="narrow"
+            disabled={!redoTarget(game)}
+            testID="redo"
+            onAct={() => controls.play({type: 'redo'})}
+          />
+        </>
+      }
+      foot={<BackKey onAct={controls.close} />}>
+      <ClockKey clock="game" controls={controls} />
+      <ClockKey clock="shot" disabled={noShotClock} controls={controls} />
+      <Key
+        label={game.shotHeld ? text.release : text.hold}
+        hint={text.holdHint}
+        disabled={noShotClock}
+        testID="hold-shot"
+        onAct={() => controls.play({type: 'holdShot'})}
+      />
+      <LockKey controls={controls} />
+      <Key
+        label={text.end}
+        hint={text.periodHint}
+        disabled={isPeriodOver(game)}
+        testID="end-period"
+        onAct={() => controls.open({name: 'endPeriod'})}
+      />
+      <Key
+        label={text.end}
+        hint={text.gameHint}
+        testID="end-game"
+        onAct={() => controls.open({name: 'endGame'})}
+      />
+    </Grid>
+  );
+}
+
+interface ConfirmProps {
+  ending: 'endPeriod' | 'endGame';
+  controls: Controls;
+}
+
+export function Confirm({ending, controls}: ConfirmProps): ReactElement {
+  const type = ending === 'endGame' ? 'finish' : 'endPeriod';
+  return (
+    <Message {...text[ending]}>
+      <Key
+        label={commonText.back}
+        width="narrow"
+        testID="cancel"
+        onAct={controls.close}
+      />
+      <Key
+        label={text.yes}
+        width="narrow"
+        tone="accent"
+        testID="confirm"
+        onAct={() => controls.play({type})}
+      />
+    </Message>
+  );
+}

@@ -1,0 +1,49 @@
+import {Touch} from 'components/Touch';
+import {teamName, type Team} from 'core/game/model';
+import {isInBonus, teamFouls} from 'core/game/standing';
+import {totalsOf} from 'core/game/totals';
+import {useLiveGame} from 'features/liveClock';
+import {watchText} from 'i18n/en/watch';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {toneFills} from 'theme/tones';
+import {Label} from '../../parts/Label';
+import {styles} from './styles';
+
+const text = watchText.board;
+
+interface Props {
+  team: Team;
+  onAct(): void;
+}
+
+export function TeamTile({team, onAct}: Props): ReactElement {
+  const name = useLiveGame(game => teamName(game, team));
+  const points = useLiveGame(game => totalsOf(game)[team].points);
+  const fouls = useLiveGame(game => teamFouls(game, team));
+  const bonus = useLiveGame(game => isInBonus(game, team));
+  const lamp = bonus ? text.bonus : '';
+  return (
+    <Touch
+      aria-label={`${name} ${points}, ${fouls} ${text.fouls(fouls)} ${lamp}`}
+      testID={`team-${team}`}
+      style={[styles.team, toneFills.plain, bonus && styles.inBonus]}
+      onAct={onAct}>
+      <Label size="small">{name}</Label>
+      <Label size="figure" testID={`score-${team}`}>
+        {points}
+      </Label>
+      <View style={styles.teamFouls}>
+        <Label size="hint" testID={`team-fouls-${team}`}>
+          {fouls}
+        </Label>
+        <Label size="hint" colour="muted">
+          {text.fouls(fouls)}
+        </Label>
+      </View>
+      <Label size="hint" testID={`bonus-${team}`} style={styles.bonus}>
+        {lamp}
+      </Label>
+    </Touch>
+  );
+}

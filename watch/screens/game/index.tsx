@@ -1,0 +1,30 @@
+import type {ReactElement} from 'react';
+import {Board} from './Board';
+import {ClockPad} from './ClockPad';
+import {FoulPad, PointsPad, TeamPad} from './EntryPads';
+import {Confirm, Menu} from './Menu';
+import {ShirtPicker} from './ShirtPicker';
+import {useGame} from './viewModel';
+
+export function GameScreen(): ReactElement {
+  const {page, message, controls} = useGame();
+  switch (page.name) {
+    case 'board':
+      return <Board controls={controls} message={message} />;
+    case 'team':
+      return <TeamPad {...page} controls={controls} />;
+    case 'shirt':
+      return <ShirtPicker {...page} controls={controls} />;
+    case 'points':
+      return <PointsPad {...page} controls={controls} />;
+    case 'foul':
+      return <FoulPad {...page} controls={controls} />;
+    case 'menu':
+      return <Menu controls={controls} />;
+    case 'clock':
+      return <ClockPad {...page} controls={controls} />;
+    case 'endPeriod':
+    case 'endGame':
+      return <Confirm ending={page.name} controls={controls} />;
+  }
+}

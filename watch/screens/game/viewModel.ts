@@ -1,0 +1,89 @@
+import type {ClockName, Command, Refusal} from 'core/game/commands/types';
+import {canKeepTime, undoTarget} from 'core/game/commands/undo';
+import type {Team} from 'core/game/model';
+import {liveChanged} from 'data/redux/live/slice';
+import {send} from 'data/redux/live/thunks';
+import {liveGameOf} from 'features/liveClock';
+import {entryText} from 'i18n/en/entries';
+import {refusalText} from 'i18n/en/refusals';
+import {watchText} from 'i18n/en/watch';
+import {useEffect, useState} from 'react';
+import {sendForShirt} from '../../store/actions';
+import {lockChanged} from '../../store/slices';
+import {useWatchDispatch, type WatchThunk} from '../../store/state';
+
+const MESSAGE_MS = 2500;
+
+/** What a shirt number is wanted for: a foul, new points, or points already entered. */
+export type Purpose = 'foul' | 'points' | {eventId: string};
+
+export type Page =
+  | {name: 'board' | 'menu' | 'endPeriod' | 'endGame'}
+  | {name: 'team'; team: Team}
+  | {name: 'shirt'; team: Team; purpose: Purpose}
+  | {name: 'points'; team: Team; number: string}
+  /** With no number, a foul by the bench. */
+  | {name: 'foul'; team: Team; number: string | null}
+  | {name: 'clock'; clock: ClockName};
+
+/** Each action but `open` ends on the board, which shows any refusal. */
+export interface Controls {
+  open(page: Page): void;
+  close(): void;
+  play(command: Command, eventTimestamp?: number): void;
+  playForShirt(...shirt: Parameters<typeof sendForShirt>): void;
+  correctClock(clock: ClockName, byMs: number): void;
+  undo(): void;
+  lock(): void;
+}
+
+const undoAndTell: WatchThunk<string> = (dispatch, getState) => {
+  // An expiry that is only now due would be the entry that Undo takes.
+  dispatch(send({type: 'tick'}));
+  const game = liveGameOf(getState());
+  const entry = undoTarget(game);
+  dispatch(send({type: 'undo'}));
+  if (!entry) {
+    return refusalText.nothingToUndo;
+  }
+  return canKeepTime(liveGameOf(getState()))
+    ? watchText.board.rewound
+    : watchText.board.undone(entryText.brief(game, entry));
+};
+
+export function useGame(): {
+  page: Page;
+  message: string | undefined;
+  controls: Controls;
+} {
+  const dispatch = useWatchDispatch();
+  const [page, open] = useState<Page>({name: 'board'});
+  // An object, so that the same words said again get their full time.
+  const [message, setMessage] = useState<{words: string} | null>(null);
+  useEffect(() => {
+    const timer = message && setTimeout(() => setMessage(null), MESSAGE_MS);
+    return () => clearTimeout(timer ?? undefined);
+  }, [message]);
+
+  function conclude(refusal: Refusal | null = null): void {
+    setMessage(refusal && {words: refusalText[refusal]});
+    open({name: 'board'});
+  }
+
+  const controls: Controls = {
+    open,
+    close: () => conclude(),
+    play: (command, at) => conclude(dispatch(send(command, at))),
+    playForShirt: (...shirt) => conclude(dispatch(sendForShirt(...shirt))),
+    correctClock(clock, byMs) {
+      dispatch(liveChanged({clocksUnsure: false}));
+      controls.play({type: 'nudgeClock', clock, byMs});
+    },
+    undo: () => setMessage({words: dispatch(undoAndTell)}),
+    lock() {
+      dispatch(lockChanged(true));
+      conclude();
+    },
+  };
+  return {page, message: message?.words, controls};
+}

@@ -1,0 +1,14 @@
+import {PermissionsAndroid} from 'react-native';
+import NativeWrist from 'services/native/NativeWrist';
+import type {Wrist} from './types';
+
+export const wrist: Wrist = {
+  play: pattern => NativeWrist.vibrate(pattern),
+  async askPermission() {
+    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+  },
+  setGameLive: live => NativeWrist.setGameLive(live),
+  wakeAt: mono =>
+    mono === null ? NativeWrist.cancelWake() : NativeWrist.wakeAt(mono),
+  onWake: listener => NativeWrist.onWake(listener),
+};

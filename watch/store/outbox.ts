@@ -1,0 +1,98 @@
+import {packGame} from 'core/game/packing';
+import {
+  GAME_PATH,
+  idsUnder,
+  RECEIPT_PATH,
+  receiptSchema,
+  SETUP_PATH,
+  watchSetupSchema,
+} from 'core/watch/transfer';
+import {deleteGame, loadGame} from 'data/redux/games/archive';
+import {refusalsFound, type Refused} from 'data/redux/watchTransfers';
+import {seal, unseal} from 'services/storage/envelope';
+import {eachApart, startExchange, type Sent} from 'services/watchLink/exchange';
+import type {WatchLink} from 'services/watchLink/types';
+import type * as z from 'zod';
+import {newsChanged, setupReceived} from './slices';
+import type {WatchThunk} from './state';
+
+/** Null if the phone has said nothing there that this version can read. */
+const hear =
+  <Message>(
+    link: WatchLink,
+    path: string,
+    schema: z.ZodType<Message>,
+  ): WatchThunk<Promise<Message | null>> =>
+  async dispatch => {
+    const text = await link.get(path);
+    const message = text === null ? null : unseal(text, schema);
+    if (message?.status === 'newer') {
+      dispatch(newsChanged({outdated: true}));
+    }
+    return message?.status === 'ok' ? message.value : null;
+  };
+
+const takeReceipts =
+  (link: WatchLink): WatchThunk<Promise<void>> =>
+  async (dispatch, getState, {vault}) => {
+    const refused: Refused = {};
+    await eachApart(idsUnder(RECEIPT_PATH, await link.list()), async id => {
+      const path = RECEIPT_PATH + id;
+      const receipt = await dispatch(hear(link, path, receiptSchema));
+      const waits = getState().games.index.some(game => game.id === id);
+      if (receipt === 'stored') {
+        if (waits) {
+          dispatch(deleteGame(id));
+          await vault.saved();
+        }
+        await link.remove(GAME_PATH + id);
+      } else if (receipt && waits) {
+        refused[id] = receipt;
+      }
+    });
+    dispatch(refusalsFound(refused));
+  };
+
+const offerGames =
+  (link: WatchLink, sent: Sent): WatchThunk<Promise<void>> =>
+  (dispatch, getState, {vault}) => {
+    const unsent = getState()
+      .games.index.map(({id}) => id)
+      .filter(id => !sent.has(GAME_PATH + id));
+    return eachApart(unsent, async id => {
+      // Until its finish is on disk, a restart could make the game live again.
+      await vault.saved();
+      const game = await dispatch(loadGame(id));
+      if (game) {
+        const text = seal(packGame(game));
+        await link.put(GAME_PATH + id, text);
+        sent.set(GAME_PATH + id, text);
+      }
+    });
+  };
+
+/** Offers each finished game until the phone has stored it, and keeps what the phone says. */
+export const startOutbox =
+  (subscribe: (listener: () => void) => void): WatchThunk =>
+  (dispatch, getState, {watchLink, lifecycle}) => {
+    if (!watchLink) {
+      return;
+    }
+    const request = startExchange(watchLink, lifecycle, async sent => {
+      await dispatch(takeReceipts(watchLink));
+      await dispatch(offerGames(watchLink, sent));
+      const setup = await dispatch(
+        hear(watchLink, SETUP_PATH, watchSetupSchema),
+      );
+      if (setup) {
+        dispatch(setupReceived(setup));
+      }
+    });
+    let {index} = getState().games;
+    subscribe(() => {
+      if (index !== getState().games.index) {
+        index = getState().games.index;
+        request();
+      }
+    });
+  };
