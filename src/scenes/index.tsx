@@ -38,12 +38,12 @@ function guarded({children}: {children: ReactElement}): ReactElement {
 function TitleToast(): ReactElement {
   const {insets, gutter} = useWindowFit();
   const place = {
-    top: insets.top + space.md,
+    top: insets.top + space.sm + 2,
     left: insets.left + gutter + HEADER_END,
     right: insets.right + gutter + HEADER_END,
-    height: HEADER_HEIGHT,
+    height: HEADER_HEIGHT - 4,
   };
-  return <ToastSlot style={place} />;
+  return <ToastSlot place={place} />;
 }
 
 export function Scenes(): ReactElement {

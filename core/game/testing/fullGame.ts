@@ -1,4 +1,4 @@
-import type {Game} from '../model';
+import {NOTHING_PENDING, type Game} from '../model';
 import {Table} from './table';
 
 const SHIRTS = '00 0 4 5 7 8 9 10 11 12 14 15 21 23 33'.split(' ');
@@ -27,6 +27,7 @@ export function busyTable(id = 'game', entries = 400, seed = 1): Table {
       table.do({type: 'resetShot', length: roll < 8 ? 'full' : 'short'});
     }
   }
+  table.game = {...table.game, pending: NOTHING_PENDING};
   return table;
 }
 

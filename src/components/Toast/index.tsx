@@ -1,7 +1,7 @@
 import {Text} from 'components/Text';
 import {useState, type ReactElement} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
-import type {StyleProp, ViewStyle} from 'react-native';
+import type {ViewStyle} from 'react-native';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {radius, space} from 'theme/tokens';
 import {toneFills, toneLabels} from 'theme/tones';
@@ -16,34 +16,32 @@ export function hideToast(): void {
   Toast.hide();
 }
 
-const config: ToastConfig = {
-  plain: ({text1, isVisible}) =>
-    isVisible && (
-      <View style={[styles.toast, toneFills.white]}>
-        <Text
-          variant="small"
-          testID="toast"
-          role="status"
-          maxFontSizeMultiplier={1.2}
-          style={[styles.message, toneLabels.white]}>
-          {text1}
-        </Text>
-      </View>
-    ),
-};
+function configFor(height: number): ToastConfig {
+  return {
+    plain: ({text1, isVisible}) =>
+      isVisible && (
+        <View style={[styles.toast, toneFills.white, {height}]}>
+          <Text
+            variant="small"
+            testID="toast"
+            role="status"
+            maxFontSizeMultiplier={1.2}
+            style={[styles.message, toneLabels.white]}>
+            {text1}
+          </Text>
+        </View>
+      ),
+  };
+}
 
 /** Where toasts appear. The slot mounted last gets them. */
-export function ToastSlot({
-  style,
-}: {
-  style: StyleProp<ViewStyle>;
-}): ReactElement {
+export function ToastSlot({place}: {place: ViewStyle & {height: number}}): ReactElement {
   // In a browser the library's empty container would swallow taps, so the slot folds away.
   const [shown, setShown] = useState(false);
   return (
-    <View style={[styles.slot, style, !shown && styles.folded]}>
+    <View style={[styles.slot, place, !shown && styles.folded]}>
       <Toast
-        config={config}
+        config={configFor(place.height)}
         topOffset={0}
         swipeable={false}
         onShow={() => setShown(true)}
@@ -58,8 +56,6 @@ const styles = StyleSheet.create({
   folded: {display: 'none'},
   toast: {
     width: '100%',
-    maxWidth: 520,
-    height: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: radius.md,

@@ -43,7 +43,7 @@ function Board(): ReactElement {
       <Sheets />
       <Pad />
       <Controls />
-      {focused && <ToastSlot style={[layout.pad, firstLine]} />}
+      {focused && <ToastSlot place={{...layout.pad, ...firstLine}} />}
     </View>
   );
   return (

@@ -1,12 +1,15 @@
+import {useIsFocused} from '@react-navigation/native';
 import {Button} from 'components/Button';
 import {Dialog} from 'components/Dialog';
 import {Row} from 'components/Row';
 import {Page} from 'components/Screen/Page';
 import {Text} from 'components/Text';
+import {ToastSlot} from 'components/Toast';
 import {commonText} from 'i18n/en/common';
 import {homeText} from 'i18n/en/home';
 import type {ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
+import {HEADER_HEIGHT, space, TARGET} from 'theme/tokens';
 import {useWindowFit} from 'theme/useWindowFit';
 import {Entries} from './Entries';
 import {GameList} from './GameList';
@@ -34,6 +37,7 @@ function wording({kind, card}: Question): {
 export function HomeScene(): ReactElement {
   const home = useHome();
   const {gutter, size} = useWindowFit();
+  const focused = useIsFocused();
   const margins = {paddingHorizontal: gutter};
   return (
     <Page>
@@ -41,6 +45,7 @@ export function HomeScene(): ReactElement {
         <Text variant="title" role="heading" style={styles.name}>
           {commonText.appName}
         </Text>
+        {focused && <ToastSlot place={{left: gutter, right: gutter + TARGET + space.sm, height: HEADER_HEIGHT}} />}
         <Button
           iconOnly
           icon="cog"

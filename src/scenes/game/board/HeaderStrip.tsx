@@ -78,7 +78,7 @@ export function HeaderStrip(): ReactElement {
         size={21 * Math.sqrt(scale)}
         role="heading"
         testID="period"
-        style={[styles.fill, styles.leftText]}>
+        style={[styles.fill, styles.leftText, own.period]}>
         {period}
       </Figure>
       <Arrow />
@@ -105,5 +105,6 @@ export function HeaderStrip(): ReactElement {
 
 const own = StyleSheet.create({
   open: {backgroundColor: palette.accent},
+  period: {marginLeft: space.xs},
   endPeriod: {paddingHorizontal: space.sm},
 });
