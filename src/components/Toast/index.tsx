@@ -35,7 +35,11 @@ function configFor(height: number): ToastConfig {
 }
 
 /** Where toasts appear. The slot mounted last gets them. */
-export function ToastSlot({place}: {place: ViewStyle & {height: number}}): ReactElement {
+export function ToastSlot({
+  place,
+}: {
+  place: ViewStyle & {height: number};
+}): ReactElement {
   // In a browser the library's empty container would swallow taps, so the slot folds away.
   const [shown, setShown] = useState(false);
   return (

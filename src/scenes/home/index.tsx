@@ -45,7 +45,15 @@ export function HomeScene(): ReactElement {
         <Text variant="title" role="heading" style={styles.name}>
           {commonText.appName}
         </Text>
-        {focused && <ToastSlot place={{left: gutter, right: gutter + TARGET + space.sm, height: HEADER_HEIGHT}} />}
+        {focused && (
+          <ToastSlot
+            place={{
+              left: gutter,
+              right: gutter + TARGET + space.sm,
+              height: HEADER_HEIGHT,
+            }}
+          />
+        )}
         <Button
           iconOnly
           icon="cog"
