@@ -30,6 +30,26 @@ test('a signature is drawn, kept and deleted, and an empty one is not saved', as
   await expect.poll(async () => (await readDisk(page)).signature).toContain('"saved":null');
 });
 
+test.describe('with a finger', () => {
+  test.use({hasTouch: true});
+
+  test('a stroke up the pad draws, and does not scroll the page', async ({page, context}) => {
+    const pad = el(page, 'signature-pad');
+    await pad.hover();
+    const box = (await pad.boundingBox())!;
+    const session = await context.newCDPSession(page);
+    for (let step = 0; step <= 8; step++) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: step === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{x: box.x + 100, y: box.y + 100 - step * 10}],
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    await expect.poll(async () => (await pad.locator('path').boundingBox())?.height).toBeGreaterThan(70);
+    expect(await pad.boundingBox()).toEqual(box);
+  });
+});
+
 for (const width of [360, 1024]) {
   test(`a signature drawn ${width} wide prints in proportion`, async ({page}) => {
     await page.setViewportSize({width, height: 768});

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {EDITIONS, LATEST_EDITION} from 'core/rules/editions';
 import {FEDERATION} from 'core/rules/presets';
 import * as z from 'zod';
-import {profileDeleted} from './profiles';
+import {profileDeleted, profileSaved} from './profiles';
 
 export const settingsSchema = z.object({
   defaultProfileId: z.string(),
@@ -31,6 +31,10 @@ export const settingsSlice = createSlice({
     builder.addCase(profileDeleted, (state, {payload}) => {
       if (state.defaultProfileId === payload.id) {
         state.defaultProfileId = FEDERATION.id;
+      }
+    }).addCase(profileSaved, (state, {payload: {profile}}) => {
+      if (state.defaultProfileId === profile.id) {
+        state.defaultEdition = profile.edition;
       }
     }),
 });

@@ -3,9 +3,9 @@ export const exportText = {
   working: 'Exporting…',
   share: 'Share result',
   copied: 'The result is copied. Paste it anywhere.',
-  noSignature: 'No signature is saved yet.',
+  noSignature: 'No signature is saved. An unsigned report has a blank line.',
   drawSignature: 'Draw one in Settings',
-  unsigned: 'Export with a blank line',
+  unsigned: 'Export unsigned',
   failed: (reason: string): string => `The export failed. ${reason}`,
   shareFailed: (reason: string): string => `Sharing failed. ${reason}`,
   tabBlocked:

@@ -1,6 +1,7 @@
 import {RULE_RANGES, type RuleName, type RuleProfile} from 'core/rules/profile';
 import type {DraftError, TypedField} from 'core/rules/profileDraft';
 import {MAX_NAME_LENGTH} from 'core/text/names';
+import {setupText} from './setup';
 
 const labels: Record<TypedField, string> = {
   name: 'Name',
@@ -9,8 +10,8 @@ const labels: Record<TypedField, string> = {
   overtimeMinutes: 'Overtime (min)',
   playerFoulLimit: 'Player foul limit',
   teamBonusThreshold: 'Bonus threshold',
-  shotClockFull: 'Full (s)',
-  shotClockShort: 'Short reset (s)',
+  shotClockFull: 'Full (sec)',
+  shotClockShort: 'Short reset (sec)',
   timeoutsFirstHalf: 'First half',
   timeoutsSecondHalf: 'Second half',
   timeoutsOvertime: 'Each overtime',
@@ -35,11 +36,22 @@ function error(field: TypedField, kind: DraftError): string {
       : `Use 1 to ${MAX_NAME_LENGTH} characters.`;
   }
   if (kind === 'shortAboveFull') {
-    return 'The short reset cannot be more than the full shot clock.';
+    return 'It cannot be more than the full shot clock.';
   }
   return RULE_RANGES[field].whole
     ? `Use a whole number from ${range(field)}.`
     : `Use a number from ${range(field)}, such as 7.5.`;
+}
+
+function summary(profile: RuleProfile): string {
+  const {shotClockFull: full, shotClockShort: short, preset, edition} = profile;
+  const facts = [
+    ...setupText.profileSummary(profile).split(' · '),
+    full > 0 ? `shot clock ${full}/${short}` : 'no shot clock',
+    ...(preset ? [] : [`${edition} rules`]),
+  ];
+  // Lines break between facts, not inside one.
+  return facts.map(fact => fact.replaceAll(' ', '\u00a0')).join(' · ');
 }
 
 export const profilesText = {
@@ -50,11 +62,7 @@ export const profilesText = {
   presets: 'Presets',
   presetsHint: 'A preset cannot be edited. Duplicate it to change it.',
   isDefault: 'Default',
-  shotClock: ({shotClockFull, shotClockShort}: RuleProfile): string =>
-    shotClockFull > 0
-      ? `shot clock ${shotClockFull}/${shotClockShort}`
-      : 'no shot clock',
-  edition: (edition: string): string => `${edition} rules`,
+  summary,
   edit: (name: string): string => `Edit ${name}`,
   duplicate: (name: string): string => `Duplicate ${name}`,
   delete: (name: string): string => `Delete ${name}`,
@@ -72,7 +80,7 @@ export const profilesText = {
     timeouts: 'Time-outs',
     edition: 'Edition',
     save: 'Save profile',
-    refused: 'Not saved. Check the marked field.',
+    refused: (reason: string): string => `Not saved. ${reason}`,
     labels,
     hint,
     error,

@@ -13,8 +13,7 @@ export const summaryText = {
   outMark: (out: boolean, disqualified: boolean): string =>
     disqualified ? 'OUT, disq.' : out ? 'OUT' : '',
   coachOut: 'COACH OUT',
-  editPlayer: (number: string, points: number, fouls: string): string =>
-    `Number ${number}, ${points} points, fouls ${fouls}. Edit`,
+  editPlayer: 'Edits the player’s number and name',
   timeouts: (stamps: string[], carried: number): string =>
     `Time-outs: ${
       [...(carried ? [`${carried} before the takeover`] : []), ...stamps].join(

@@ -22,7 +22,7 @@ export function ProfileEditorScene({
   route: {params},
 }: SceneProps<'ProfileEditor'>): ReactElement {
   const editor = useProfileEditor(params);
-  const {draft, errors} = editor;
+  const {draft} = editor;
 
   const fieldProps = (field: TypedField): ComponentProps<typeof Field> => ({
     ref(input) {
@@ -32,7 +32,7 @@ export function ProfileEditorScene({
     hint: text.hint(field),
     testID: `field-${field}`,
     value: draft[field],
-    error: errors[field] && text.error(field, errors[field]),
+    error: editor.errorOf(field),
     errorTestID: `error-${field}`,
     selectTextOnFocus: true,
     onChangeText: typed => editor.change({[field]: typed}),

@@ -1,11 +1,10 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {showToast} from 'components/Toast';
+import {hideToast, showToast} from 'components/Toast';
 import {RULE_NAMES} from 'core/rules/profile';
 import {
   draftOf,
   nameForCopy,
   readDraft,
-  type DraftReading,
   type ProfileDraft,
   type TypedField,
 } from 'core/rules/profileDraft';
@@ -21,7 +20,7 @@ const FIELDS: TypedField[] = ['name', ...RULE_NAMES];
 
 export interface EditorModel {
   draft: ProfileDraft;
-  errors: DraftReading['errors'];
+  errorOf(field: TypedField): string | undefined;
   dirty: boolean;
   /** Filled in by the view, so that a refused save can go to its field. */
   inputs: Map<TypedField, TextInput | null>;
@@ -49,20 +48,24 @@ export function useProfileEditor({
   }));
   const [draft, setDraft] = useState(opened);
   const {profile, errors} = readDraft(draft, profiles);
+  const errorOf = (field: TypedField): string | undefined => errors[field] && profilesText.editor.error(field, errors[field]);
 
   return {
     draft,
-    errors,
+    errorOf,
     dirty: !shallowEqual(draft, opened),
     inputs,
     change: changes => setDraft(current => ({...current, ...changes})),
     save() {
+      const faulty = FIELDS.find(errorOf);
       if (profile) {
+        hideToast();
         dispatch(profileSaved({profile, origin: 'here'}));
         navigation.popTo('Profiles');
-      } else {
-        showToast(profilesText.editor.refused);
-        inputs.get(FIELDS.find(field => errors[field]) ?? 'name')?.focus();
+      } else if (faulty) {
+        // The keyboard may hide the error under the field.
+        showToast(profilesText.editor.refused(errorOf(faulty) ?? ''));
+        inputs.get(faulty)?.focus();
       }
     },
     cancel: navigation.goBack,

@@ -3,7 +3,6 @@ import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import type {RuleProfile} from 'core/rules/profile';
 import {profilesText} from 'i18n/en/profiles';
-import {setupText} from 'i18n/en/setup';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {styles} from './styles';
@@ -16,11 +15,6 @@ interface Props {
 
 export function ProfileCard({profile, profiles}: Props): ReactElement {
   const {id, name, preset} = profile;
-  const facts = [
-    setupText.profileSummary(profile),
-    profilesText.shotClock(profile),
-    ...(preset ? [] : [profilesText.edition(profile.edition)]),
-  ];
   return (
     <View style={styles.card} testID="profile-row">
       <Row>
@@ -59,7 +53,7 @@ export function ProfileCard({profile, profiles}: Props): ReactElement {
         />
       </Row>
       <Text variant="small" colour="muted">
-        {facts.join(' · ')}
+        {profilesText.summary(profile)}
       </Text>
     </View>
   );

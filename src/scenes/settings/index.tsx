@@ -27,7 +27,7 @@ export function SettingsScene(): ReactElement {
             <ProfilePicker
               label={defaults.profile}
               value={settings.defaultProfileId}
-              onChange={defaultProfileId => settings.change({defaultProfileId})}
+              onChange={settings.chooseProfile}
             />
             <EditionPicker
               label={defaults.edition}

@@ -35,7 +35,7 @@ export function StatRow({line, measure, top, onOpen}: Props): ReactElement {
         <View style={styles.name}>
           <Text variant="strong">{name}</Text>
           {detail !== null && (
-            <Text variant="small" colour="muted">
+            <Text variant="small" colour="muted" numberOfLines={1}>
               {detail}
             </Text>
           )}

@@ -84,7 +84,7 @@ export function TeamBox({game, team, onEdit}: Props): ReactElement {
             <Pressable
               key={id}
               role="button"
-              aria-label={summaryText.editPlayer(number, points, fouls)}
+              accessibilityHint={summaryText.editPlayer}
               testID={`edit-player-${team}-${number}`}
               onPress={() => onEdit(player)}
               style={({pressed}) => pressed && styles.pressed}>

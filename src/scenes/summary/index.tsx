@@ -72,11 +72,10 @@ export function SummaryScene(props: SceneProps<'Summary'>): ReactElement {
         ))}
       </Columns>
       <Columns>
-        <Incidents
+        <ReportDetails game={game} run={run} /><Incidents
           game={game}
           onEdit={subject => edit({kind: 'entry', subject})}
         />
-        <ReportDetails game={game} run={run} />
       </Columns>
       {editing && (
         <Editor
