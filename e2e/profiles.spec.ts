@@ -1,5 +1,14 @@
 import type {Page} from '@playwright/test';
-import {accessFaults, el, expect, expectTexts, finishGame, startGame, tap, test} from './support/app';
+import {
+  accessFaults,
+  el,
+  expect,
+  expectTexts,
+  finishGame,
+  startGame,
+  tap,
+  test,
+} from './support/app';
 import {readDisk} from './support/disk';
 
 const named = (page: Page, role: 'button' | 'radio', name: string) =>
@@ -19,7 +28,9 @@ test.beforeEach(async ({page}) => {
 test('Acceptance check 12: Profile validation', async ({page}) => {
   await fill(page, {shotClockFull: '24', shotClockShort: '30'});
   await tap(page, 'save-profile');
-  await expect(el(page, 'error-shotClockShort')).toContainText('cannot be more than the full shot clock');
+  await expect(el(page, 'error-shotClockShort')).toContainText(
+    'cannot be more than the full shot clock',
+  );
   await expect(el(page, 'field-shotClockShort')).toBeFocused();
   expect(await accessFaults(page)).toEqual([]);
   await tap(page, 'back', 'confirm');
@@ -27,7 +38,14 @@ test('Acceptance check 12: Profile validation', async ({page}) => {
 });
 
 test('each limit gives an error on its own field', async ({page}) => {
-  await fill(page, {name: ' ', periods: '9', periodMinutes: '21', playerFoulLimit: '1', teamBonusThreshold: '', shotClockFull: '36'});
+  await fill(page, {
+    name: ' ',
+    periods: '9',
+    periodMinutes: '21',
+    playerFoulLimit: '1',
+    teamBonusThreshold: '',
+    shotClockFull: '36',
+  });
   await tap(page, 'save-profile');
   await expectTexts(page, {
     'error-name': /1 to 30/,
@@ -40,7 +58,9 @@ test('each limit gives an error on its own field', async ({page}) => {
   await expect(el(page, 'error-shotClockShort')).toHaveCount(0);
 });
 
-test('a profile is saved, edited, played under and deleted, and the game keeps its rules', async ({page}) => {
+test('a profile is saved, edited, played under and deleted, and the game keeps its rules', async ({
+  page,
+}) => {
   await fill(page, {name: 'Cup'});
   await tap(page, 'save-profile');
   await expect(named(page, 'button', 'Edit Federation')).toHaveCount(0);
@@ -51,7 +71,9 @@ test('a profile is saved, edited, played under and deleted, and the game keeps i
   expect(await accessFaults(page)).toEqual([]);
   await tap(page, 'back');
   await named(page, 'radio', 'Cup').click();
-  await expect.poll(async () => (await readDisk(page)).settings).not.toContain('federation');
+  await expect
+    .poll(async () => (await readDisk(page)).settings)
+    .not.toContain('federation');
 
   await page.reload();
   await startGame(page);

@@ -5,7 +5,11 @@ import {unlock} from './support/billing';
 import {seedDisk, storedGames} from './support/disk';
 
 const rows = (page: Page) =>
-  expect.poll(() => el(page, 'stat-row').evaluateAll(all => all.map(row => row.getAttribute('aria-label'))));
+  expect.poll(() =>
+    el(page, 'stat-row').evaluateAll(all =>
+      all.map(row => row.getAttribute('aria-label')),
+    ),
+  );
 
 test('with no games, Statistics says what to do', async ({page}) => {
   await unlock(page);
@@ -13,14 +17,24 @@ test('with no games, Statistics says what to do', async ({page}) => {
   await expect(page.getByText('No finished games yet')).toBeVisible();
 });
 
-test('totals by team and player can be sorted, and follow a correction', async ({page}) => {
-  const newer = new Table({}, 'newer', '9 Ana').score('home', '9', 3).foul('away', '9', 'D');
-  const older = new Table({}, 'older', '4 ANA\n5').score('home', '4', 1).score('away', '5', 2);
+test('totals by team and player can be sorted, and follow a correction', async ({
+  page,
+}) => {
+  const newer = new Table({}, 'newer', '9 Ana')
+    .score('home', '9', 3)
+    .foul('away', '9', 'D');
+  const older = new Table({}, 'older', '4 ANA\n5')
+    .score('home', '4', 1)
+    .score('away', '5', 2);
   await seedDisk(
     page,
     storedGames([
       newer.do('finish').game,
-      {...older.do('finish').game, homeName: 'harbour', createdAt: '2026-12-01T18:00:00.000Z'},
+      {
+        ...older.do('finish').game,
+        homeName: 'harbour',
+        createdAt: '2026-12-01T18:00:00.000Z',
+      },
     ]),
   );
   await unlock(page);
@@ -28,7 +42,9 @@ test('totals by team and player can be sorted, and follow a correction', async (
   const harbour = 'Harbour, games 2, points 4, fouls 0, foul-outs 0';
   const ridge = 'Ridge, games 2, points 2, fouls 1, foul-outs 1';
   await rows(page).toEqual([harbour, ridge]);
-  const [full, half] = await el(page, 'stat-bar').evaluateAll(bars => bars.map(bar => bar.clientWidth));
+  const [full, half] = await el(page, 'stat-bar').evaluateAll(bars =>
+    bars.map(bar => bar.clientWidth),
+  );
   expect(half / full).toBeCloseTo(0.5, 1);
   await tap(page, 'sort-fouls');
   await rows(page).toEqual([ridge, harbour]);

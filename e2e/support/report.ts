@@ -3,11 +3,21 @@ import {extractText, getDocumentProxy, getResolvedPDFJS} from 'unpdf';
 import {el, expect, tap} from './app';
 
 /** Draws through points given as shares of the pad's width. */
-export async function sign(page: Page, points = [[0.1, 0.3], [0.3, 0.1], [0.5, 0.3], [0.9, 0.2]]) {
+export async function sign(
+  page: Page,
+  points = [
+    [0.1, 0.3],
+    [0.3, 0.1],
+    [0.5, 0.3],
+    [0.9, 0.2],
+  ],
+) {
   await el(page, 'signature-pad').hover();
   const {x, y, width} = (await el(page, 'signature-pad').boundingBox())!;
   for (const [at, [across, down]] of points.entries()) {
-    await page.mouse.move(x + across * width, y + down * width, {steps: at ? 12 : 1});
+    await page.mouse.move(x + across * width, y + down * width, {
+      steps: at ? 12 : 1,
+    });
     if (at === 0) {
       await page.mouse.down();
     }
@@ -16,7 +26,10 @@ export async function sign(page: Page, points = [[0.1, 0.3], [0.3, 0.1], [0.5, 0
 }
 
 export async function exported(page: Page, button = 'export-report') {
-  const [report] = await Promise.all([page.waitForEvent('popup'), tap(page, button)]);
+  const [report] = await Promise.all([
+    page.waitForEvent('popup'),
+    tap(page, button),
+  ]);
   await expect(report.locator('#referee-line')).toBeVisible();
   return report;
 }
@@ -25,15 +38,17 @@ export async function exported(page: Page, button = 'export-report') {
 export async function printed(report: Page) {
   const file = await report.pdf({preferCSSPageSize: true});
   const pdfjs = await getResolvedPDFJS();
-  const pdf = await getDocumentProxy(new Uint8Array(file));
+  const pdf = await getDocumentProxy(new Uint8Array(file), {verbosity: 0});
   const {text} = await extractText(pdf);
   const last = await pdf.getPage(pdf.numPages);
   const {fnArray, argsArray} = await last.getOperatorList();
-  const ROUND = 1;
+  const pens = argsArray
+    .filter((_, at) => fnArray[at] === pdfjs.OPS.setGState)
+    .map(([settings]) => Object.fromEntries(settings));
   return {
     pages: text.map(words => words.normalize('NFKC').replace(/\s+/g, ' ')),
     size: last.view.slice(2).map(Math.round),
     // The signature is the only line that is drawn with a round pen.
-    signed: fnArray.some((op, at) => op === pdfjs.OPS.setLineCap && argsArray[at][0] === ROUND),
+    signed: pens.some(({LC: lineCap}) => lineCap === 1),
   };
 }

@@ -28,15 +28,17 @@ export const settingsSlice = createSlice({
     }),
   },
   extraReducers: builder =>
-    builder.addCase(profileDeleted, (state, {payload}) => {
-      if (state.defaultProfileId === payload.id) {
-        state.defaultProfileId = FEDERATION.id;
-      }
-    }).addCase(profileSaved, (state, {payload: {profile}}) => {
-      if (state.defaultProfileId === profile.id) {
-        state.defaultEdition = profile.edition;
-      }
-    }),
+    builder
+      .addCase(profileDeleted, (state, {payload}) => {
+        if (state.defaultProfileId === payload.id) {
+          state.defaultProfileId = FEDERATION.id;
+        }
+      })
+      .addCase(profileSaved, (state, {payload: {profile}}) => {
+        if (state.defaultProfileId === profile.id) {
+          state.defaultEdition = profile.edition;
+        }
+      }),
 });
 
 export const {settingsChanged} = settingsSlice.actions;

@@ -36,7 +36,12 @@ export function ExportNotice({
           testID="export-unsigned"
           onPress={model.exportUnsigned}
         />
-        <Button iconOnly icon="close" label={commonText.cancel} onPress={model.dismiss} />
+        <Button
+          iconOnly
+          icon="close"
+          label={commonText.cancel}
+          onPress={model.dismiss}
+        />
       </Row>
     </Notice>
   ) : null;

@@ -48,7 +48,8 @@ export function useProfileEditor({
   }));
   const [draft, setDraft] = useState(opened);
   const {profile, errors} = readDraft(draft, profiles);
-  const errorOf = (field: TypedField): string | undefined => errors[field] && profilesText.editor.error(field, errors[field]);
+  const errorOf = (field: TypedField): string | undefined =>
+    errors[field] && profilesText.editor.error(field, errors[field]);
 
   return {
     draft,

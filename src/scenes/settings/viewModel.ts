@@ -22,7 +22,12 @@ export function useSettings(): SettingsModel {
     chooseProfile(defaultProfileId) {
       // As in Setup, a user's own profile brings its edition along.
       const edition = own.find(({id}) => id === defaultProfileId)?.edition;
-      dispatch(settingsChanged({defaultProfileId, ...(edition && {defaultEdition: edition})}));
+      dispatch(
+        settingsChanged({
+          defaultProfileId,
+          ...(edition && {defaultEdition: edition}),
+        }),
+      );
     },
     playPattern: kind => haptics.play(PATTERNS[kind]),
     openProfiles: () => navigation.navigate('Profiles'),

@@ -72,7 +72,8 @@ export function SummaryScene(props: SceneProps<'Summary'>): ReactElement {
         ))}
       </Columns>
       <Columns>
-        <ReportDetails game={game} run={run} /><Incidents
+        <ReportDetails game={game} run={run} />
+        <Incidents
           game={game}
           onEdit={subject => edit({kind: 'entry', subject})}
         />
