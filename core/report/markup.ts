@@ -6,8 +6,8 @@ export interface Markup {
 type Part = Markup | string | number | false | null | readonly Part[];
 
 /** Whole surrogate pairs match first and stay, so only halves are replaced. */
-// eslint-disable-next-line no-control-regex
 const UNSAFE =
+  // eslint-disable-next-line no-control-regex
   /[\ud800-\udbff][\udc00-\udfff]|[&<>"'\0-\x08\x0b\x0c\x0e-\x1f\x7f\ud800-\udfff]/g;
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',

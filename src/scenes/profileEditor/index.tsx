@@ -1,15 +1,14 @@
-import {Button} from 'components/Button';
 import {Columns} from 'components/Columns';
 import {DiscardGuard} from 'components/Dialog/DiscardGuard';
 import {Field} from 'components/Field';
 import {Panel} from 'components/Panel';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
+import {FormButtons} from 'components/Screen/FormButtons';
 import {RULE_RANGES, type RuleName} from 'core/rules/profile';
 import type {TypedField} from 'core/rules/profileDraft';
 import type {SceneProps} from 'features/navigation/routes';
 import {EditionPicker} from 'features/rulePickers';
-import {commonText} from 'i18n/en/common';
 import {profilesText} from 'i18n/en/profiles';
 import type {ComponentProps, ReactElement} from 'react';
 import {View} from 'react-native';
@@ -55,17 +54,14 @@ export function ProfileEditorScene({
   );
 
   const footer = (
-    <>
-      <Button grow label={commonText.cancel} onPress={editor.cancel} />
-      <Button
-        tone="accent"
-        icon="check"
-        label={text.save}
-        testID="save-profile"
-        style={styles.save}
-        onPress={editor.save}
-      />
-    </>
+    <FormButtons
+      icon="check"
+      label={text.save}
+      testID="save-profile"
+
+      onPress={editor.save}
+      onCancel={editor.cancel}
+    />
   );
   return (
     <Screen

@@ -4,5 +4,4 @@ import {space} from 'theme/tokens';
 export const styles = StyleSheet.create({
   fields: {alignItems: 'flex-start', gap: space.md},
   field: {flexGrow: 1, flexBasis: 136},
-  save: {flexGrow: 2, flexShrink: 1, minHeight: 52},
 });

@@ -1,32 +1,27 @@
-import {Button} from 'components/Button';
 import {Columns} from 'components/Columns';
 import {DiscardGuard} from 'components/Dialog/DiscardGuard';
 import {Panel} from 'components/Panel';
 import {Screen} from 'components/Screen';
+import {FormButtons} from 'components/Screen/FormButtons';
 import {Text} from 'components/Text';
 import {Toggle} from 'components/Toggle';
 import {EditionPicker, ProfilePicker} from 'features/rulePickers';
-import {commonText} from 'i18n/en/common';
 import {setupText} from 'i18n/en/setup';
 import type {ReactElement} from 'react';
-import {styles} from './styles';
 import {TeamPanel} from './TeamPanel';
 import {useSetup} from './viewModel';
 
 export function SetupScene(): ReactElement {
   const setup = useSetup();
   const footer = (
-    <>
-      <Button grow label={commonText.cancel} onPress={setup.cancel} />
-      <Button
-        tone="accent"
-        icon="whistle"
-        label={setupText.start}
-        testID="start-game"
-        style={styles.start}
-        onPress={setup.start}
-      />
-    </>
+    <FormButtons
+      icon="whistle"
+      label={setupText.start}
+      testID="start-game"
+
+      onPress={setup.start}
+      onCancel={setup.cancel}
+    />
   );
   return (
     <Screen title={setupText.title} footer={footer}>

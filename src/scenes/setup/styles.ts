@@ -3,5 +3,4 @@ import {space} from 'theme/tokens';
 
 export const styles = StyleSheet.create({
   group: {gap: space.xs},
-  start: {flexGrow: 2, minHeight: 52},
 });

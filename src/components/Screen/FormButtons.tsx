@@ -1,0 +1,21 @@
+import {Button, type ButtonProps} from 'components/Button';
+import {commonText} from 'i18n/en/common';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+/** A form's footer: Cancel, and the main action, which takes the other props. */
+export function FormButtons({
+  onCancel,
+  ...action
+}: ButtonProps & {onCancel(): void}): ReactElement {
+  return (
+    <>
+      <Button grow label={commonText.cancel} onPress={onCancel} />
+      <Button tone="accent" style={styles.action} {...action} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {flexGrow: 2, flexShrink: 1, minHeight: 52},
+});
