@@ -220,6 +220,29 @@ test('a level game goes to overtime, and a late point turns the offer into Finis
   await expect(el(page, 'result')).toContainText(/Home 0\s+Away 1/);
 });
 
+test.describe('by touch', () => {
+  test.use({hasTouch: true});
+
+  test('each tap acts once, and none falls through to the next screen or the lock', async ({
+    page,
+  }) => {
+    await openWatch(page);
+    for (const id of [
+      'start-game',
+      'team-home',
+      'points-2',
+      'game-menu',
+      'lock',
+    ]) {
+      await el(page, id).tap();
+    }
+    await page.touchscreen.tap(96, 96);
+    await pass(page, 1);
+    await expectTexts(page, {'score-home': '2', 'game-clock': '10:00'});
+    expect(await vibrations(page)).toEqual([]);
+  });
+});
+
 for (const size of [192, 227]) {
   test(`every screen fits the circle at ${size} points`, async ({
     page,

@@ -127,6 +127,7 @@ test('a paid phone unlocks the watch and sends its profiles, which the watch kee
 
   await page.reload();
   await tap(page, 'choose-profile', 'more');
+  expect(await shapeFaults(page)).toEqual([]);
   await page.getByText('4 × 7 min').locator('..').click();
   await tap(page, 'start-game');
   await expectTexts(page, {'game-clock': '07:00'});
@@ -153,6 +154,7 @@ for (const [refusal, text, onWatch, onPhone] of [
     }, text);
     await openWatch(page);
     const phone = await openPhone(page);
+    await page.bringToFront();
     await tap(page, 'start-game');
     await endGame(page);
     await tap(page, 'dismiss');

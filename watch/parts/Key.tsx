@@ -1,5 +1,6 @@
 import {Touch, type TouchProps} from 'components/Touch';
 import {commonText} from 'i18n/en/common';
+import {watchText} from 'i18n/en/watch';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {opacity, radius, TARGET} from 'theme/tokens';
@@ -14,6 +15,7 @@ export interface KeyProps extends Omit<TouchProps, 'aria-label'> {
   hintID?: string;
   /** Read out after the label and the hint. */
   spoken?: string;
+  /** A small label may take two lines. */
   size?: LabelSize;
   width?: keyof typeof WIDTH;
   tone?: Tone;
@@ -35,7 +37,10 @@ export function Key(props: KeyProps): ReactElement {
         toneFills[tone],
         disabled && keyStyles.disabled,
       ]}>
-      <Label size={size} style={toneLabels[tone]}>
+      <Label
+        size={size}
+        numberOfLines={size === 'small' ? 2 : 1}
+        style={toneLabels[tone]}>
         {label}
       </Label>
       {hint !== undefined && (
@@ -50,6 +55,12 @@ export function Key(props: KeyProps): ReactElement {
 export function BackKey({onAct}: {onAct(): void}): ReactElement {
   return (
     <Key label={commonText.back} width="narrow" testID="back" onAct={onAct} />
+  );
+}
+
+export function MoreKey({onAct}: {onAct(): void}): ReactElement {
+  return (
+    <Key label={watchText.more} width="narrow" testID="more" onAct={onAct} />
   );
 }
 

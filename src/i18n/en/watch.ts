@@ -41,7 +41,7 @@ export const watchText = {
   },
 
   result: {
-    waiting: 'Saved. It goes to your phone when that is in reach.',
+    waiting: 'Saved. To send it, open the app on your phone.',
     delivered: 'The game is on your phone.',
   },
 

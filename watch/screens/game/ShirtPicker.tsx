@@ -6,7 +6,7 @@ import {useLiveGame} from 'features/liveClock';
 import {commonText} from 'i18n/en/common';
 import {watchText} from 'i18n/en/watch';
 import {useState, type ReactElement} from 'react';
-import {BackKey, Key} from '../../parts/Key';
+import {BackKey, Key, MoreKey} from '../../parts/Key';
 import {Grid} from '../../parts/Pad';
 import {usePages} from '../../parts/usePages';
 import type {Controls, Purpose} from './viewModel';
@@ -127,14 +127,7 @@ export function ShirtPicker({team, purpose, controls}: Props): ReactElement {
       foot={
         <>
           {bench}
-          {turn && (
-            <Key
-              label={watchText.more}
-              width="narrow"
-              testID="more"
-              onAct={turn}
-            />
-          )}
+          {turn && <MoreKey onAct={turn} />}
         </>
       }>
       {shown.map(({id, number}) => {

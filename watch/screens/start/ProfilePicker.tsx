@@ -1,9 +1,11 @@
 import type {RuleProfile} from 'core/rules/profile';
 import {watchText} from 'i18n/en/watch';
 import type {ReactElement} from 'react';
-import {BackKey, Key} from '../../parts/Key';
+import {BackKey, Key, MoreKey} from '../../parts/Key';
 import {Pad} from '../../parts/Pad';
 import {usePages} from '../../parts/usePages';
+
+const LETTERS_IN_A_LINE = 10;
 
 interface Props {
   profiles: RuleProfile[];
@@ -19,14 +21,7 @@ export function ProfilePicker({profiles, chosen, onPick}: Props): ReactElement {
       foot={
         <>
           <BackKey onAct={() => onPick(chosen)} />
-          {turn && (
-            <Key
-              label={watchText.more}
-              width="narrow"
-              testID="more"
-              onAct={turn}
-            />
-          )}
+          {turn && <MoreKey onAct={turn} />}
         </>
       }>
       {shown.map(profile => (
@@ -34,6 +29,7 @@ export function ProfilePicker({profiles, chosen, onPick}: Props): ReactElement {
           key={profile.id}
           label={profile.name}
           hint={watchText.start.length(profile)}
+          size={profile.name.length > LETTERS_IN_A_LINE ? 'small' : 'word'}
           width="half"
           tone={profile === chosen ? 'accent' : 'plain'}
           testID={`profile-${profile.id}`}
