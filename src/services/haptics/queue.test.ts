@@ -5,13 +5,14 @@ jest.useFakeTimers();
 
 test('patterns that fall together play one after the other', () => {
   const play = jest.fn();
-  const haptics = queued({play});
+  const haptics = queued({play}, {read: () => ({mono: Date.now()})});
   haptics.play(PATTERNS.foulOut);
   haptics.play(PATTERNS.bonus);
   jest.advanceTimersByTime(PATTERNS.foulOut.reduce((sum, ms) => sum + ms));
   expect(play.mock.calls).toEqual([[PATTERNS.foulOut]]);
   jest.runAllTimers();
   haptics.play(PATTERNS.shotClock);
+  jest.runAllTimers();
   expect(play.mock.calls.flat(1)).toEqual([
     PATTERNS.foulOut,
     PATTERNS.bonus,
