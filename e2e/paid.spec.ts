@@ -133,6 +133,28 @@ test('the paywall stays until a slow store answers, and then closes', async ({
   await expect(paywall(page)).toHaveCount(0);
 });
 
+test('the paywall lists sync only where there is a server for it', async ({
+  page,
+  baseURL,
+}) => {
+  await page.goto('./');
+  await tap(page, 'open-statistics');
+  await expect(paywall(page)).toContainText('Unlimited games');
+  await expect(paywall(page)).not.toContainText('Cloud sync');
+
+  await page.goto(`./?backend=${baseURL}`);
+  await tap(page, 'open-statistics');
+  await expect(paywall(page)).toContainText('Cloud sync');
+});
+
+test('a purchase on Summary carries on with the export', async ({page}) => {
+  await page.goto('./');
+  await startGame(page);
+  await finishGame(page);
+  await tap(page, 'export-report', 'purchase');
+  await expect(el(page, 'export-unsigned')).toBeVisible();
+});
+
 test('Settings restores a purchase from another device', async ({page}) => {
   await page.goto('./?billing=restorable');
   await tap(page, 'open-settings', 'restore-purchase');
@@ -161,12 +183,16 @@ const WAYS_IN: [string[], RegExp][] = [
   [['new-game'], /Finish the live game/],
   [['open-statistics'], /after the game/],
   [['open-settings', 'open-paywall'], /Finish the live game/],
+  [['open-settings', 'sync-toggle'], /after the game/],
   [['open-settings', 'restore-purchase'], /Finish the live game/],
 ];
 
 for (const [taps, toast] of WAYS_IN) {
-  test(`during a game, ${taps.join(' > ')} gives a toast`, async ({page}) => {
-    await page.goto('./?billing=restorable');
+  test(`during a game, ${taps.join(' > ')} gives a toast`, async ({
+    page,
+    baseURL,
+  }) => {
+    await page.goto(`./?billing=restorable&backend=${baseURL}`);
     await startGame(page);
     await tap(page, 'game-menu', 'go-home', ...taps);
     await expectToastAlone(page, toast);

@@ -20,7 +20,7 @@ interface Offer {
 
 export function useOffer(): Offer {
   const navigation = useAppNavigation();
-  const {billing} = useServices();
+  const {billing, cloud, watchLink} = useServices();
   const store = useStoreRequests();
   const {paid, waitingFor} = store;
   // Null once the store has failed to give it.
@@ -40,11 +40,12 @@ export function useOffer(): Offer {
   }, [navigation, paid]);
 
   const benefits: Benefit[] = ['newGame', 'report', 'statistics', 'fullBank'];
-  // A Wear OS watch cannot reach an iPhone.
-  if (billing.store !== 'apple') {
+  if (watchLink) {
     benefits.push('watch');
   }
-  benefits.push('sync');
+  if (cloud) {
+    benefits.push('sync');
+  }
 
   const offer = price ? purchaseText.buyFor(price) : purchaseText.buy;
   return {
