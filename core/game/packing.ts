@@ -44,7 +44,7 @@ export function packGame(game: Game): string {
 
 function eventOf(row: unknown[], gameId: unknown): unknown {
   const [before, extras] = row.slice(COLUMNS.length);
-  const event: Record<string, unknown> = {...(extras as object), gameId};
+  const event: Record<string, unknown> = {gameId, ...(extras as object)};
   COLUMNS.forEach((column, at) => (event[column] = row[at]));
   event.before = Array.isArray(before)
     ? {period: before[0], gameClockMs: before[1], shotClockMs: before[2]}
