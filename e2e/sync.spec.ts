@@ -15,7 +15,6 @@ import {unlock} from './support/billing';
 import {readDisk} from './support/disk';
 
 const test = appTest.extend<{server: ServerProcess; other: Page}>({
-  // eslint-disable-next-line no-empty-pattern
   server: async ({}, run) => {
     const storage = await createStorage('SQLite');
     const server = await spawnServer(storage.env);

@@ -2,7 +2,6 @@ import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {Client} from 'pg';
 
 export type DatabaseKind = 'SQLite' | 'PostgreSQL';
 
@@ -16,7 +15,8 @@ export interface Storage {
 export const POSTGRES = process.env.TEST_DATABASE_URL;
 
 export async function query(url: string, text: string): Promise<any[]> {
-  const client = new Client(url);
+  // Not imported, so that the app's type check needs none of the server's packages.
+  const client = new (require('pg').Client)(url);
   await client.connect();
   try {
     return (await client.query(text)).rows;
@@ -25,7 +25,10 @@ export async function query(url: string, text: string): Promise<any[]> {
   }
 }
 
-export async function createStorage(kind: DatabaseKind): Promise<Storage> {
+export async function createStorage(
+  kind: DatabaseKind,
+  postgres = POSTGRES!,
+): Promise<Storage> {
   if (kind === 'SQLite') {
     const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'referee-sync-'));
     return {
@@ -34,13 +37,13 @@ export async function createStorage(kind: DatabaseKind): Promise<Storage> {
     };
   }
   const name = `sync_${randomUUID().replaceAll('-', '')}`;
-  const url = new URL(POSTGRES!);
+  const url = new URL(postgres);
   url.pathname = name;
-  await query(POSTGRES!, `create database ${name}`);
+  await query(postgres, `create database ${name}`);
   return {
     env: {DATABASE_URL: url.href},
     async remove() {
-      await query(POSTGRES!, `drop database ${name} with (force)`);
+      await query(postgres, `drop database ${name} with (force)`);
     },
   };
 }
