@@ -79,5 +79,7 @@ export async function accessFaults(page: Page): Promise<string[]> {
   const {violations} = await page.evaluate(() => (window as any).axe.run());
   return violations
     .filter(({impact}: any) => impact === 'serious' || impact === 'critical')
-    .map(({id, nodes}: any) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+    .flatMap(({id, nodes}: any) =>
+      nodes.map(({html}: any) => `${id}: ${html.slice(0, 200)}`),
+    );
 }

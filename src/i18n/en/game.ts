@@ -10,6 +10,7 @@ const COUNTDOWNS: Record<Countdown['kind'], string> = {
   halfTime: 'Half-time',
 };
 
+// A spoken label holds its control's visible words, in order, for people who steer by voice.
 export const gameText = {
   start: 'Start',
   stop: 'Stop',
@@ -18,7 +19,7 @@ export const gameText = {
   reset: (seconds: number): string => `Reset shot clock to ${seconds}`,
   gameClock: (time: string): string => `Game clock ${time}. Edit clocks`,
   shotClock: (time: string | null, held: boolean): string =>
-    `Shot clock ${time ?? 'hidden'}. ${held ? 'Release' : 'Hold'}`,
+    `Shot clock ${time ?? 'hidden'}${held ? ' held. Release' : '. Hold'}`,
   held: 'HELD',
   menu: 'Menu',
   log: 'Log',
@@ -26,29 +27,22 @@ export const gameText = {
   endPeriod: 'End period',
   arrow: 'POSS',
   arrowLabel: (team: string | null): string =>
-    `Possession arrow: ${team ?? 'not set'}. Turn`,
+    `Poss. arrow: ${team ?? 'not set'}. Turn`,
   fouls: 'FOULS',
   teamFouls: (team: string, count: number, bonus: boolean): string =>
     `${team}: ${plural(count, 'team foul')}${bonus ? ', bonus' : ''}`,
   bonus: 'BONUS',
   timeout: 'Time-out',
   timeoutLabel: (team: string, left: number): string =>
-    `Time-out ${team}, ${left} left`,
+    `${team} time-out, ${left} left`,
   bench: (team: string, points: number, coach: string): string =>
-    `${team}, ${plural(points, 'point')}. ${coach} Bench actions`,
+    `${team}${coach && `, ${coach}`}, ${plural(points, 'point')}. Bench actions`,
   coach: (fouls: number, out: boolean): string =>
     out ? 'Coach OUT' : fouls > 0 ? `Coach ${fouls}` : '',
   tileFouls: (fouls: number, state: FoulState): string =>
     `${fouls} ${{clear: 'F', warning: 'F !', out: 'OUT'}[state]}`,
-  tile: (
-    team: string,
-    player: string,
-    fouls: number,
-    state: FoulState,
-  ): string =>
-    `${team} ${player}, ${plural(fouls, 'foul')}${
-      {clear: '', warning: ', one from the limit', out: ', out'}[state]
-    }`,
+  tile: (who: string, fouls: string, state: FoulState): string =>
+    `${who}, ${fouls}${state === 'warning' ? ' One from the limit' : ''}`,
   addPlayer: 'Add player',
   addPlayerTo: (team: string): string => `Add a player to ${team}`,
   add: 'Add',

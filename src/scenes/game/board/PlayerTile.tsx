@@ -37,10 +37,11 @@ export const PlayerTile = memo(
     const tone = (
       {clear: chosen ? 'white' : 'plain', warning: 'amber', out: 'red'} as const
     )[state];
-    const spoken = `${number} ${name ?? ''}`.trim();
+    const who = [teamName, name, number].filter(Boolean).join(' ');
+    const foulsText = gameText.tileFouls(fouls, state);
     return (
       <Touch
-        aria-label={gameText.tile(teamName, spoken, fouls, state)}
+        aria-label={gameText.tile(who, foulsText, state)}
         aria-expanded={chosen}
         testID={`player-${team}-${number}`}
         onAct={() => select({team, playerId: id})}
@@ -57,7 +58,7 @@ export const PlayerTile = memo(
           size={grid.foulsSize}
           testID={`fouls-${team}-${number}`}
           style={tone === 'plain' ? styles.muted : toneLabels[tone]}>
-          {gameText.tileFouls(fouls, state)}
+          {foulsText}
         </Figure>
       </Touch>
     );

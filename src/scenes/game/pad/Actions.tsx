@@ -25,6 +25,8 @@ export const Actions = memo((): ReactElement => {
     : EDITION_RULES[edition].playerFouls.filter(kind => kind !== 'P');
   const foul = (foulKind: FoulKind): void =>
     actOnSelection(who => ({type: 'foul', ...who, foulKind}));
+  const hintOf = (kind: FoulKind): string =>
+    bench && kind === 'D' ? gameText.pad.coachOut : FOUL_WORDS[kind].hint;
   const row = [styles.row, styles.fill, {gap}];
   const hintSize = Math.min(11 * scale, pad.width / 23);
   return (
@@ -69,12 +71,8 @@ export const Actions = memo((): ReactElement => {
           <Key
             key={kind}
             label={kind}
-            hint={
-              bench && kind === 'D'
-                ? gameText.pad.coachOut
-                : FOUL_WORDS[kind].hint
-            }
-            aria-label={`${kind}, ${FOUL_WORDS[kind].name}`}
+            hint={hintOf(kind)}
+            aria-label={`${kind} ${hintOf(kind)}: ${FOUL_WORDS[kind].name}`}
             size={17 * scale}
             hintSize={hintSize}
             testID={`foul-${kind}`}
