@@ -1,28 +1,34 @@
 import {palette} from 'configuration/palette';
-import type {ReactElement} from 'react';
-import {StyleSheet, Text, type TextProps} from 'react-native';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
 import {font} from 'theme/tokens';
 
-interface Props extends TextProps {
-  size: number;
+const bySize = new Map<number, TextStyle>();
+
+/** A registered style costs far less to apply than an inline one. */
+function styleFor(size: number): TextStyle {
+  const style =
+    bySize.get(size) ??
+    StyleSheet.create({
+      figure: {
+        color: palette.text,
+        fontFamily: font.black,
+        fontSize: size,
+        lineHeight: Math.round(size * 1.2),
+        textAlign: 'center',
+      },
+    }).figure;
+  bySize.set(size, style);
+  return style;
 }
 
 /** Text on the game screen, where it is sized to its box and can grow only a little. */
-export function Figure({size, style, ...rest}: Props): ReactElement {
-  return (
+export const Figure = memo(
+  ({size, style, ...rest}: TextProps & {size: number}): ReactElement => (
     <Text
-      numberOfLines={1}
       maxFontSizeMultiplier={size < 16 ? 1.15 : 1}
       {...rest}
-      style={[
-        styles.figure,
-        {fontSize: size, lineHeight: Math.round(size * 1.2)},
-        style,
-      ]}
+      style={[styleFor(Math.round(size)), style]}
     />
-  );
-}
-
-const styles = StyleSheet.create({
-  figure: {color: palette.text, fontFamily: font.black, textAlign: 'center'},
-});
+  ),
+);

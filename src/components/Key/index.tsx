@@ -24,7 +24,7 @@ export function Key(props: Props): ReactElement {
   const {label, hint, hintSize, icon, size, lines, style, ...rest} = props;
   const {tone = 'plain', ...touch} = rest;
   const text = (
-    <Figure size={size} numberOfLines={lines ?? 1} style={toneLabels[tone]}>
+    <Figure size={size} numberOfLines={lines} style={toneLabels[tone]}>
       {label}
     </Figure>
   );
@@ -42,7 +42,10 @@ export function Key(props: Props): ReactElement {
         text
       )}
       {hint !== undefined && (
-        <Figure size={hintSize ?? Math.round(size * 0.7)} style={styles.hint}>
+        <Figure
+          numberOfLines={1}
+          size={hintSize ?? size * 0.7}
+          style={styles.hint}>
           {hint}
         </Figure>
       )}

@@ -1,6 +1,6 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import type {Team} from 'core/game/model';
-import {gameStarted, liveCleared} from './live/slice';
+import {gameStarted, liveChanged, liveCleared} from './live/slice';
 
 /** A player, or with no id the team's bench. */
 export interface Selection {
@@ -45,7 +45,13 @@ export const boardSlice = createSlice({
     }),
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(gameStarted, liveCleared), () => initialState),
+    builder
+      .addCase(liveChanged, (state, {meta}) =>
+        meta === 'score' || meta === 'foul'
+          ? {...state, selection: null}
+          : state,
+      )
+      .addMatcher(isAnyOf(gameStarted, liveCleared), () => initialState),
 });
 
 export const {selected, sheetShown} = boardSlice.actions;

@@ -61,7 +61,7 @@ async function gamesIn(store: any): Promise<Games> {
 }
 
 /** Launches, plays a little, and is cut off. Gives the games at the last write that landed. */
-async function useAndCutOff(device: Device, before: Games): Promise<Games> {
+async function playAndCutOff(device: Device, before: Games): Promise<Games> {
   const held = new Map(before);
   let written = before;
   const storage = faultyStorage(
@@ -109,7 +109,7 @@ test(`after each of ${CUTS} cuts, every entry whose write finished is there, in 
     const device = new Device();
     let games: Games = new Map();
     for (let cut = 0; cut < CUTS_ON_ONE_DISK; cut++) {
-      const written = await useAndCutOff(device, games);
+      const written = await playAndCutOff(device, games);
       // A new boot keeps the time since the cut from adding a period's end.
       device.boot! += 1;
       const store = await device.launch({

@@ -1,4 +1,5 @@
 import {createContext, useContext} from 'react';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {TARGET} from 'theme/tokens';
 
 export interface Box {
@@ -36,18 +37,12 @@ export const PANEL_INSET = 2.5;
 const teamHeight = (tileRows: number): number =>
   (tileRows + 2) * (TARGET + TILE_GAP) - TILE_GAP + 2 * PANEL_INSET;
 
-const box = (
-  left: number,
-  top: number,
-  width: number,
-  height: number,
-): Box => ({
-  position: 'absolute',
-  left,
-  top,
-  width,
-  height,
-});
+/** Lets a browser lay out one part's changes without looking at the rest. Devices ignore it. */
+const selfContained = {contain: 'size layout'};
+
+function box(left: number, top: number, width: number, height: number): Box {
+  return {position: 'absolute', left, top, width, height, ...selfContained};
+}
 
 /** A row's least height, and its share of what is left over. */
 type Row = readonly [least: number, share: number];
@@ -132,8 +127,8 @@ export function boardLayout(width: number, height: number): BoardLayout {
 }
 
 export interface TileGrid {
-  width: number;
-  height: number;
+  /** Where each tile lies below the team's status row. */
+  places: StyleProp<ViewStyle>[];
   numberSize: number;
   foulsSize: number;
 }
@@ -150,14 +145,17 @@ export function tileGrid(layout: BoardLayout, tiles: number): TileGrid {
   const rows = Math.max(3, Math.ceil(tiles / columns));
   const above = teamHeadHeight(panel) + teamStatusHeight(layout) + 2 * TILE_GAP;
   const share = (length: number, count: number): number =>
-    Math.floor(((length - 2 * PANEL_INSET + TILE_GAP) / count - TILE_GAP) * 8) /
-    8;
+    (length - 2 * PANEL_INSET + TILE_GAP) / count - TILE_GAP;
   const width = share(panel.width, columns);
   const height = share(panel.height - above, rows);
   const side = Math.min(width, height);
+  const places = Array.from({length: tiles}, (_, at) => {
+    const left = (at % columns) * (width + TILE_GAP);
+    const top = Math.floor(at / columns) * (height + TILE_GAP);
+    return StyleSheet.create({place: box(left, top, width, height)}).place;
+  });
   return {
-    width,
-    height,
+    places,
     numberSize: Math.round(side * 0.43),
     foulsSize: Math.round(Math.max(11, side * 0.22)),
   };

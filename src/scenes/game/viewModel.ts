@@ -14,7 +14,7 @@ import {useMemo} from 'react';
 export interface BoardActions {
   /** Plays a command, and toasts a refusal. */
   act(command: Command, eventTimestamp?: number): void;
-  /** Plays a command for the chosen player or bench, and lets them go. */
+  /** Enters a score or a foul for the chosen player or bench, which lets them go. */
   actOnSelection(command: (selection: Selection) => Command): void;
   /** Chooses a player or a bench; a second tap lets them go. */
   select(selection: Selection): void;
@@ -43,7 +43,6 @@ export function useBoardActions(): BoardActions {
         const {selection} = getState().board;
         if (selection) {
           act(command(selection));
-          dispatch(selected(null));
         }
       },
       select({team, playerId}) {

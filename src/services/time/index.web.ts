@@ -8,12 +8,15 @@ export const time: TimeService = {
   read: () => ({mono: monoAt(performance.now()), wall: Date.now(), boot: null}),
   touchedAt: timestamp => monoAt(Math.min(timestamp, performance.now())),
   defer(task) {
-    // Unlike a timer, a message is not held back while the tab is hidden.
-    const {port1, port2} = new MessageChannel();
-    port1.onmessage = () => {
-      port1.close();
+    if (document.hidden) {
+      setTimeout(task);
+      return;
+    }
+    // An observer's first report comes in a task of its own, just after the next frame.
+    const observer = new IntersectionObserver(() => {
+      observer.disconnect();
       task();
-    };
-    port2.postMessage(null);
+    });
+    observer.observe(document.body);
   },
 };

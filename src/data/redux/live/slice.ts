@@ -1,4 +1,5 @@
 import {createAction, type Reducer} from '@reduxjs/toolkit';
+import type {CommandType} from 'core/game/commands/types';
 import type {Cue} from 'core/game/cues';
 import type {Game} from 'core/game/model';
 import {packedGameSchema, packGame} from 'core/game/packing';
@@ -27,7 +28,11 @@ const NO_GAME: LiveState = {
 type Change = Partial<LiveState>;
 /** A new game, as opposed to a reopened one. */
 export const gameStarted = createAction<Change & {game: Game}>('live/started');
-export const liveChanged = createAction<Change>('live/changed');
+/** `meta` names the command that made the change, if one did. */
+export const liveChanged = createAction(
+  'live/changed',
+  (payload: Change, meta?: CommandType) => ({payload, meta}),
+);
 export const liveCleared = createAction('live/cleared');
 
 // A plain reducer: the core has already made the new game, and Immer would walk it on every tap.

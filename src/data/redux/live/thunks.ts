@@ -39,12 +39,15 @@ export const send =
       dispatch(liveCleared());
     } else if (game !== before) {
       dispatch(
-        liveChanged({
-          game,
-          changedAt: now,
-          ...(cues.length > 0 && {cues}),
-          ...(game.clockRunning && {clocksUnsure: false}),
-        }),
+        liveChanged(
+          {
+            game,
+            changedAt: now,
+            ...(cues.length > 0 && {cues}),
+            ...(game.clockRunning && {clocksUnsure: false}),
+          },
+          command.type,
+        ),
       );
     }
     cues

@@ -20,10 +20,11 @@ interface Props {
   player: Player;
   teamName: string;
   grid: TileGrid;
+  place: number;
 }
 
 export const PlayerTile = memo(
-  ({player, teamName, grid}: Props): ReactElement => {
+  ({player, teamName, grid, place}: Props): ReactElement => {
     const {id, team, number, name} = player;
     const {select} = useBoardActions();
     const [fouls, state, chosen] = useAppSelector(root => {
@@ -48,7 +49,7 @@ export const PlayerTile = memo(
         style={[
           own.tile,
           toneFills[tone],
-          {width: grid.width, height: grid.height},
+          grid.places[place],
           chosen && state !== 'clear' && own.ringed,
         ]}>
         <Figure size={grid.numberSize} style={toneLabels[tone]}>

@@ -11,7 +11,7 @@ import {gameText} from 'i18n/en/game';
 import {memo, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius} from 'theme/tokens';
-import {TILE_GAP, tileGrid, useLayout, type Box} from '../layout';
+import {tileGrid, useLayout, type Box} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
 import {PlayerTile} from './PlayerTile';
@@ -32,13 +32,14 @@ const Contents = memo(({team}: {team: Team}): ReactElement => {
     <>
       <TeamHead team={team} />
       <TeamStatus team={team} />
-      <View style={own.grid}>
-        {roster.map(player => (
+      <View style={styles.fill}>
+        {roster.map((player, place) => (
           <PlayerTile
             key={player.id}
             player={player}
             teamName={name}
             grid={grid}
+            place={place}
           />
         ))}
         {roster.length < MAX_PLAYERS && (
@@ -46,11 +47,7 @@ const Contents = memo(({team}: {team: Team}): ReactElement => {
             aria-label={gameText.addPlayerTo(name)}
             testID={`add-player-${team}`}
             onAct={() => toggleSheet({name: 'player', team, playerId: null})}
-            style={[
-              own.add,
-              styles.centre,
-              {width: grid.width, height: grid.height},
-            ]}>
+            style={[own.add, styles.centre, grid.places[roster.length]]}>
             <Icon
               name="plus"
               size={grid.numberSize}
@@ -78,7 +75,6 @@ export function TeamPanel({team, box}: {team: Team; box: Box}): ReactElement {
 }
 
 const own = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP},
   add: {
     borderRadius: radius.md,
     borderWidth: 1,
