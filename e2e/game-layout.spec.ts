@@ -26,7 +26,7 @@ const badTargets = (page: Page, selector = 'button') =>
   page.evaluate(
     query =>
       [...document.querySelectorAll(query)]
-        .filter(button => button.checkVisibility())
+        .filter(button => button.checkVisibility({visibilityProperty: true}))
         .filter(button => {
           const {x, y, width, height, right, bottom} =
             button.getBoundingClientRect();
