@@ -123,3 +123,8 @@ export function moveInMock(
     ),
   };
 }
+
+/** Seeds a question's options, so that their order holds from exam to result. */
+export function optionShowing(mockId: string, position: number): string {
+  return `${mockId}/${position}`;
+}

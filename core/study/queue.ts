@@ -1,4 +1,5 @@
 import type {Cards} from './card';
+import {drillIds, openIds, type Chapter, type Drill} from './catalogue';
 import type {Day} from './days';
 import {examPace, offeredOn} from './exam';
 import {introducedOn, type Progress} from './progress';
@@ -89,4 +90,32 @@ export function drillQueue(
 
 export function nextDueDay({later}: Agenda): Day | undefined {
   return later.map(({on}) => on).sort()[0];
+}
+
+/** Where a sitting's questions come from. */
+export type Source = {by: 'practice'} | {by: 'review'} | Drill;
+
+export interface Student {
+  chapters: readonly Chapter[];
+  fullBank: boolean;
+  progress: Progress;
+  today: Day;
+}
+
+export function queueFor(
+  source: Source,
+  {chapters, fullBank, progress, today}: Student,
+  seed: string,
+): string[] {
+  if (source.by !== 'practice' && source.by !== 'review') {
+    return drillQueue(
+      drillIds(chapters, source, fullBank),
+      progress.cards,
+      seed,
+    );
+  }
+  const agenda = agendaFor(openIds(chapters, fullBank), progress, today);
+  return source.by === 'practice'
+    ? practiceQueue(agenda, seed)
+    : shuffled(agenda.review, seed);
 }

@@ -1,5 +1,5 @@
 import {optionOrder} from './random';
-import {advance, choose, missedCount, startSitting} from './sitting';
+import {advance, choose, startSitting, tallyOf} from './sitting';
 
 test('a missed question returns once at the end, and its card hears of it once', () => {
   let sitting = startSitting(['a', 'b']);
@@ -10,7 +10,7 @@ test('a missed question returns once at the end, and its card hears of it once',
     sitting = advance(chosen.sitting);
   }
   expect(sitting).toMatchObject({queue: ['a', 'b', 'a'], position: 3});
-  expect(missedCount(sitting)).toBe(1);
+  expect(tallyOf(sitting)).toEqual({right: 1, wrong: 1, total: 2});
   expect(recorded).toEqual([
     {questionId: 'a', correct: false},
     {questionId: 'b', correct: true},

@@ -1,4 +1,5 @@
 import type {Answer} from './card';
+import type {Strength} from './strength';
 
 /** One run of practice, review or a drill. */
 export interface Sitting {
@@ -42,6 +43,9 @@ export function advance(sitting: Sitting): Sitting {
     : {...sitting, position: sitting.position + 1, choice: null};
 }
 
-export function missedCount({queue, planned}: Sitting): number {
-  return queue.length - planned;
+/** The first tries so far. */
+export function tallyOf({queue, planned, position, choice}: Sitting): Strength {
+  const answered = Math.min(planned, choice === null ? position : position + 1);
+  const wrong = queue.length - planned;
+  return {right: answered - wrong, wrong, total: planned};
 }

@@ -19,6 +19,7 @@ import {LogScene} from './log';
 import {SetupScene} from './setup';
 import {StatisticsScene} from './statistics';
 import {SummaryScene} from './summary';
+import {studyScreens} from './study';
 
 const Stack = createNativeStackNavigator<Routes>();
 const theme = {
@@ -71,6 +72,7 @@ export function Scenes(): ReactElement {
           />
           <Stack.Screen name="Summary" component={SummaryScene} />
           <Stack.Screen name="Log" component={LogScene} />
+          {studyScreens(Stack)}
         </Stack.Navigator>
       </NavigationContainer>
       <TitleToast />

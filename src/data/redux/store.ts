@@ -19,6 +19,7 @@ import {signatureSlice, signatureStateSchema} from './signature';
 import {revisionsSchema, revisionsSlice, stampEdits} from './sync/revisions';
 import {syncSchema, syncSlice} from './sync/slice';
 import {watchTransfersSlice} from './watchTransfers';
+import {studyReducer} from './study/reducer';
 
 const rootReducer = (vault: Vault) =>
   combineReducers({
@@ -28,6 +29,7 @@ const rootReducer = (vault: Vault) =>
     purchase: purchaseSlice.reducer,
     profiles: persisted(vault, profilesSlice, profilesSchema),
     settings: persisted(vault, settingsSlice, settingsSchema),
+    study: studyReducer(vault),
     signature: persisted(vault, signatureSlice, signatureStateSchema),
     revisions: persisted(vault, revisionsSlice, revisionsSchema),
     sync: persisted(vault, syncSlice, syncSchema),

@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native-stack';
 import type {Feature} from 'core/access/gates';
 import type {RuleProfile} from 'core/rules/profile';
+import type {Edition} from 'core/rules/editions';
+import type {Source} from 'core/study/queue';
 
 export type Routes = {
   Home: undefined;
@@ -21,6 +23,13 @@ export type Routes = {
   ProfileEditor: {profile: RuleProfile; copy: boolean};
 
   Study: undefined;
+  StudySitting: {edition: Edition; source: Source};
+  StudyDrills: {edition: Edition};
+  StudyProgress: {edition: Edition};
+  StudyPlan: {edition: Edition};
+  MockSetup: {edition: Edition};
+  MockExam: undefined;
+  MockResult: {attemptId: string};
 };
 
 export type SceneProps<Name extends keyof Routes> = NativeStackScreenProps<

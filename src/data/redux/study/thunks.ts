@@ -1,0 +1,75 @@
+import {nanoid} from '@reduxjs/toolkit';
+import type {Edition} from 'core/rules/editions';
+import {
+  answersOf,
+  attemptSchema,
+  submitMock,
+  type MockAttempt,
+} from 'core/study/attempt';
+import type {Answer} from 'core/study/card';
+import type {Chapter} from 'core/study/catalogue';
+import {localDay} from 'core/study/days';
+import {moveInMock, startMock, type MockMove} from 'core/study/mock';
+import type {MockSettings} from 'core/study/mockSettings';
+import {selectIsPaid} from '../access';
+import type {AppThunk} from '../store';
+import {MAX_ATTEMPTS, mockMoved, mockStarted, mockSubmitted} from './mock';
+import {answersGiven} from './progress';
+
+const attemptKey = (id: string): string => `study/attempt/${id}`;
+
+export const giveAnswer =
+  (edition: Edition, answer: Answer, inPractice: boolean): AppThunk =>
+  (dispatch, _, {time}) => {
+    const today = localDay(time.read().wall);
+    dispatch(answersGiven({edition, answers: [answer], today, inPractice}));
+  };
+
+export const beginMock =
+  (edition: Edition, chapters: Chapter[], settings: MockSettings): AppThunk =>
+  (dispatch, getState, {time}) => {
+    if (!getState().study.mock.running) {
+      const fullBank = selectIsPaid(getState());
+      const order = {id: nanoid(), edition, chapters, fullBank, settings};
+      const running = startMock(order, time.read().wall);
+      dispatch(mockStarted({running, settings}));
+    }
+  };
+
+export const moveMock =
+  (move: MockMove): AppThunk =>
+  (dispatch, getState, {time}) => {
+    const {running} = getState().study.mock;
+    if (running) {
+      dispatch(mockMoved(moveInMock(running, move, time.read().wall)));
+    }
+  };
+
+export const finishMock =
+  (): AppThunk =>
+  (dispatch, getState, {time, vault}) => {
+    const {mock, attempts} = getState().study;
+    if (!mock.running) {
+      return;
+    }
+    const {edition, deadline} = mock.running;
+    const endedAt = Math.min(time.read().wall, deadline);
+    const attempt = submitMock(mock.running, endedAt);
+    const pushedOut = attempts[edition].at(-MAX_ATTEMPTS);
+    if (pushedOut) {
+      vault.remove(attemptKey(pushedOut.id));
+    }
+    vault.write(attemptKey(attempt.id), JSON.stringify(attempt));
+    const answers = answersOf(attempt);
+    const today = localDay(endedAt);
+    dispatch(answersGiven({edition, answers, today, inPractice: false}));
+    dispatch(mockSubmitted(attempt));
+  };
+
+/** Null if it cannot be opened; the vault reports why. */
+export const loadAttempt =
+  (id: string): AppThunk<Promise<MockAttempt | null>> =>
+  async (_dispatch, _getState, {vault}) => {
+    const read = await vault.read(attemptKey(id), attemptSchema);
+    return read.status === 'ok' ? read.value : null;
+  };

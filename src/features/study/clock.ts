@@ -1,0 +1,48 @@
+import {localDay, type Day} from 'core/study/days';
+import {timeLeftMs} from 'core/study/mock';
+import {useAppDispatch, useAppSelector, useServices} from 'data/redux/hooks';
+import {finishMock} from 'data/redux/study/thunks';
+import {useCallback, useEffect, useSyncExternalStore} from 'react';
+
+/** Redraws only when the reading changes. Timers stop in the background, so it also reads on return. */
+function useReading<Reading extends string | number | null>(
+  read: (wall: number) => Reading,
+  everyMs: number,
+): Reading {
+  const {time, lifecycle} = useServices();
+  const subscribe = useCallback(
+    (check: () => void) => {
+      const timer = setInterval(check, everyMs);
+      const stopListening = lifecycle.onChange(check);
+      return () => {
+        clearInterval(timer);
+        stopListening();
+      };
+    },
+    [lifecycle, everyMs],
+  );
+  return useSyncExternalStore(subscribe, () => read(time.read().wall));
+}
+
+const SLOW_MS = 30_000;
+const QUICK_MS = 250;
+
+export function useToday(): Day {
+  return useReading(localDay, SLOW_MS);
+}
+
+/** The running mock's seconds, or null. It submits the mock when they run out. */
+export function useMockCountdown(): number | null {
+  const dispatch = useAppDispatch();
+  const running = useAppSelector(state => state.study.mock.running);
+  const seconds = useReading(
+    wall => running && Math.ceil(timeLeftMs(running, wall) / 1000),
+    running ? QUICK_MS : SLOW_MS,
+  );
+  useEffect(() => {
+    if (seconds === 0) {
+      dispatch(finishMock());
+    }
+  }, [dispatch, seconds]);
+  return seconds;
+}

@@ -1,0 +1,45 @@
+import type {Edition} from 'core/rules/editions';
+import type {Question} from 'core/study/article';
+import {chapterOf, drillIds, type Drill} from 'core/study/catalogue';
+import type {Progress} from 'core/study/progress';
+import {selectIsPaid} from 'data/redux/access';
+import {useAppSelector} from 'data/redux/hooks';
+import {useGate} from 'features/access';
+import {useAppNavigation} from 'features/navigation/routes';
+import type {Bank} from './bank';
+import {useLazy, type Loading} from './lazy';
+
+export function useProgress(edition: Edition): Progress {
+  return useAppSelector(state => state.study.progress[edition]);
+}
+
+/** Null for a question that the bank no longer has. */
+export function useQuestion(
+  bank: Bank,
+  edition: Edition,
+  id: string,
+): Loading<Question | null> {
+  const chapter = chapterOf(bank.chapters[edition], id);
+  const loading = useLazy(bank.article(edition, chapter?.file));
+  const found = loading.value?.find(question => question.id === id) ?? null;
+  return {...loading, value: loading.value && found};
+}
+
+/** Opens a drill, or asks for the full bank if none of its questions is free. */
+export function useOpenDrill(
+  bank: Bank,
+  edition: Edition,
+): (drill: Drill) => void {
+  const navigation = useAppNavigation();
+  const gate = useGate();
+  const paid = useAppSelector(selectIsPaid);
+  return drill => {
+    const open = (): void =>
+      navigation.navigate('StudySitting', {edition, source: drill});
+    if (drillIds(bank.chapters[edition], drill, paid).length > 0) {
+      open();
+    } else {
+      gate('fullBank', open);
+    }
+  };
+}

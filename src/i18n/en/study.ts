@@ -1,0 +1,233 @@
+import {isAppendix, type Topic} from 'core/study/article';
+import {MAX_DAYS_TO_EXAM, type DateProblem} from 'core/study/exam';
+import {MOCK_RANGES, type MockSetting} from 'core/study/mockSettings';
+import type {Strength} from 'core/study/strength';
+
+const questions = (count: number): string =>
+  count === 1 ? '1 question' : `${count} questions`;
+const inDays = (days: number): string =>
+  days < 1 ? 'today' : days === 1 ? 'tomorrow' : `in ${days} days`;
+const outOf = (score: number, total: number): string => `${score} of ${total}`;
+const bookPart = (number: string): string =>
+  isAppendix(number) ? 'App.' : 'Art.';
+
+export const studyText = {
+  title: 'Study',
+  timeFormat: 'D MMM YYYY, HH:mm',
+  loadFailed:
+    'The questions could not be loaded. Try again, or restart the app.',
+  retry: 'Try again',
+  showMore: 'Show more',
+  unlock: (total: number): string => `Unlock all ${total} questions`,
+  outOf,
+  edition: (edition: string): string => `${edition} rules`,
+  bookPart,
+  chapter: (number: string, title: string): string =>
+    `${bookPart(number)} ${number} · ${title}`,
+  changes: 'What changed in 2026',
+  topics: {
+    court: 'Court and equipment',
+    teams: 'Teams',
+    play: 'Playing regulations',
+    violations: 'Violations',
+    fouls: 'Fouls',
+    provisions: 'General provisions',
+    officials: 'Referees and table officials',
+    signals: 'Signals',
+    scoresheet: 'Scoresheet',
+    procedures: 'Protests, standings and replay',
+  } satisfies Record<Topic, string>,
+  strength: ({right, wrong, total}: Strength): string =>
+    right + wrong === 0
+      ? `${questions(total)}, not begun`
+      : `${right} right · ${wrong} wrong · ${total - right - wrong} unseen`,
+};
+
+export const hubText = {
+  edition: 'Rules edition',
+  today: 'Today',
+  due: 'Due',
+  fresh: 'New',
+  toReview: 'To review',
+  practice: 'Practice',
+  practiceAhead: 'Practise ahead',
+  doneForToday: (days: number): string =>
+    `All done for today. More is due ${inDays(days)}.`,
+  review: 'Review wrong answers',
+  free: (count: number): string => `You have the ${count} free questions.`,
+  drills: 'Drill by topic or article',
+  progress: 'Progress',
+  plan: 'Exam date and daily pace',
+  planState: (daysLeft: number | null, perDay: number): string =>
+    daysLeft === null || daysLeft < 0
+      ? `No exam ahead · ${perDay} new a day`
+      : `Exam ${inDays(daysLeft)} · ${perDay} new a day`,
+  drillsHint: 'Work through one part of the book',
+};
+
+export const questionText = {
+  position: (at: number, total: number): string =>
+    `Question ${outOf(at, total)}`,
+  secondTry: (at: number, total: number): string =>
+    `Second try ${outOf(at, total)}`,
+  options: 'Answers',
+  rightOption: (option: string): string => `${option}. The right answer`,
+  wrongOption: (option: string): string => `${option}. Your answer, wrong`,
+  correct: 'Correct',
+  wrong: 'Wrong',
+  unanswered: 'Not answered',
+  comesBack: (days: number): string => `Due again ${inDays(days)}`,
+  inReview: (days: number): string => `In Review · due ${inDays(days)}`,
+  ownWords: 'In the app’s words, not the official text',
+  officialWords: 'Official wording',
+  removed: 'This question is no longer in the bank.',
+  next: 'Next question',
+  finish: 'Finish',
+};
+
+export const sittingText = {
+  practice: 'Practice',
+  review: 'Review',
+  drill: 'Drill',
+  emptyTitle: 'Nothing to review',
+  emptyBody:
+    'A question that you get wrong in practice, a drill or a mock waits here until you get it right in a later sitting.',
+  doneTitle: 'Sitting complete',
+  firstTime: 'right first time',
+  missed: (count: number): string =>
+    count === 0
+      ? 'Nothing missed. Come back when more is due.'
+      : `${questions(count)} will stay in Review until a later sitting gets ${
+          count === 1 ? 'it' : 'them'
+        } right.`,
+  done: 'Done',
+};
+
+export const mockText = {
+  title: 'Mock exam',
+  pitch: 'Timed, across the whole book, with no answers until the end.',
+  latest: (percent: number, passed: boolean): string =>
+    `Latest: ${percent}%, ${passed ? 'passed' : 'failed'}`,
+  setUp: 'Sit a mock exam',
+  resume: 'Resume mock exam',
+  running: (edition: string, left: string): string =>
+    `A ${edition} mock is running, with ${left} left.`,
+  timedOut: 'Time ran out, and your mock was submitted.',
+  seeResult: 'See your result',
+  fields: {
+    count: 'Questions',
+    minutes: 'Time limit in minutes',
+    passMark: 'Pass mark in per cent',
+  } satisfies Record<MockSetting, string>,
+  fieldError: (name: MockSetting): string =>
+    name === 'count'
+      ? 'Enter a whole number, 1 or more.'
+      : `Enter a whole number from ${MOCK_RANGES[name].min} to ${MOCK_RANGES[name].max}.`,
+  lowered: (count: number): string =>
+    `Only ${questions(count)} are available, so the count is lowered to ${count}.`,
+  rules:
+    'You can skip, flag and go back. The time keeps running if you leave or close the app, and unanswered questions count as wrong.',
+  start: 'Start',
+  timeLeft: (left: string): string => `Time left ${left}`,
+  previous: 'Previous question',
+  flag: 'Flag',
+  flagged: 'Flagged',
+  skip: 'Skip',
+  next: 'Next',
+  overview: 'All questions',
+  toQuestion: 'Back to the question',
+  answered: (count: number, total: number): string =>
+    `${outOf(count, total)} answered`,
+  legend: 'Filled squares are answered. Tap one to go to its question.',
+  square: (at: number, answered: boolean, flagged: boolean): string =>
+    `Question ${at}, ${answered ? 'answered' : 'not answered'}${
+      flagged ? ', flagged' : ''
+    }`,
+  submit: 'Submit',
+  submitTitle: 'Submit your answers?',
+  submitBody: (unanswered: number, flagged: number): string =>
+    [
+      unanswered > 0
+        ? `${questions(unanswered)} with no answer will count as wrong.`
+        : 'Every question is answered.',
+      flagged > 0 ? `You flagged ${questions(flagged)}.` : '',
+    ]
+      .join(' ')
+      .trim(),
+  abandon: 'Abandon',
+  abandonTitle: 'Abandon this mock?',
+  abandonBody: 'Its answers are dropped, and no result is kept.',
+  keepGoing: 'Keep going',
+};
+
+export const resultText = {
+  title: 'Result',
+  verdict: (passed: boolean): string => (passed ? 'Passed' : 'Failed'),
+  facts: (percent: number, passMark: number, time: string): string =>
+    `${percent}% · pass mark ${passMark}% · ${time} taken`,
+  timedOut: 'Time ran out. Unanswered questions count as wrong.',
+  byTopic: 'By topic',
+  show: 'Show',
+  all: (count: number): string => `All ${count}`,
+  missed: (count: number): string => `Missed ${count}`,
+  heading: (at: number, verdict: string): string => `${at} · ${verdict}`,
+  revised: 'This question has been revised since you answered it.',
+  lost: 'This result could not be opened. Its score is still in your progress.',
+};
+
+export const drillsText = {
+  title: 'Drills',
+  by: 'Drill by',
+  topic: 'Topic',
+  article: 'Article',
+  size(open: number, total: number): string {
+    if (open === total) {
+      return questions(total);
+    }
+    return open === 0
+      ? `${questions(total)} in the full bank`
+      : `${outOf(open, total)} questions free`;
+  },
+};
+
+export const progressText = {
+  title: 'Progress',
+  notBegun:
+    'Answer some questions, and your strong and weak articles show here.',
+  weak: {
+    title: 'Weak articles',
+    none: 'None: every article that you have begun is at 80% or better.',
+  },
+  strong: {
+    title: 'Strong articles',
+    none: 'None at 80% yet. Tap a weak article to drill it.',
+  },
+  mocks: 'Mock exams',
+  noMocks: 'Sit a mock exam, and your scores show here as a trend.',
+  trend: 'Trend',
+  trendKey: 'Oldest first. The white line is the pass mark.',
+  trendSpoken: (percents: number[]): string =>
+    `Mock scores, oldest first: ${percents.join('%, ')}%`,
+  attempt: (verdict: string, score: string, percent: number): string =>
+    `${verdict} · ${score} · ${percent}%`,
+};
+
+export const planText = {
+  title: 'Study plan',
+  exam: (edition: string): string => `Exam on the ${edition} rules`,
+  examHint:
+    'With a date, new questions are paced to be seen in time, and every question comes round again in the last days. Leave it empty for no exam.',
+  parts: {day: 'Day', month: 'Month', year: 'Year'},
+  placeholders: {day: 'DD', month: 'MM', year: 'YYYY'},
+  inWeeks: (weeks: number): string => `In ${weeks} weeks`,
+  noExam: 'No exam',
+  problems: {
+    notADate: 'That is not a date. Enter the day, month and year as numbers.',
+    notAhead: 'Choose a day after today.',
+    tooFar: `Choose a day within ${MAX_DAYS_TO_EXAM / 365} years.`,
+  } satisfies Record<DateProblem, string>,
+  pace: 'Daily pace',
+  newPerDay: 'New questions a day',
+  raised: (perDay: number): string =>
+    `To see everything before the exam, you will get ${perDay} a day for now.`,
+};

@@ -1,0 +1,73 @@
+import {Button} from 'components/Button';
+import {Panel} from 'components/Panel';
+import {Text} from 'components/Text';
+import {minutesAndSeconds} from 'core/game/clockText';
+import type {Edition} from 'core/rules/editions';
+import {hasPassed, percentOf} from 'core/study/attempt';
+import {useAppSelector} from 'data/redux/hooks';
+import {useAppNavigation} from 'features/navigation/routes';
+import {useMockCountdown} from 'features/study/clock';
+import {mockText} from 'i18n/en/study';
+import type {ReactElement} from 'react';
+
+interface Offer {
+  message: string;
+  label: string;
+  urgent: boolean;
+  open(): void;
+}
+
+function useOffer(edition: Edition): Offer {
+  const navigation = useAppNavigation();
+  const {running, unseenResult} = useAppSelector(state => state.study.mock);
+  const latest = useAppSelector(state => state.study.attempts[edition].at(-1));
+  const seconds = useMockCountdown();
+  if (running) {
+    return {
+      message: mockText.running(
+        running.edition,
+        minutesAndSeconds(seconds ?? 0),
+      ),
+      label: mockText.resume,
+      urgent: true,
+      open: () => navigation.navigate('MockExam'),
+    };
+  }
+  if (unseenResult) {
+    return {
+      message: mockText.timedOut,
+      label: mockText.seeResult,
+      urgent: true,
+      open: () => navigation.navigate('MockResult', {attemptId: unseenResult}),
+    };
+  }
+  return {
+    message: latest
+      ? mockText.latest(percentOf(latest), hasPassed(latest))
+      : mockText.pitch,
+    label: mockText.setUp,
+    urgent: false,
+    open: () => navigation.navigate('MockSetup', {edition}),
+  };
+}
+
+export function MockPanel({edition}: {edition: Edition}): ReactElement {
+  const {message, label, urgent, open} = useOffer(edition);
+  return (
+    <Panel title={mockText.title}>
+      <Text
+        variant="small"
+        colour={urgent ? 'gold' : 'muted'}
+        testID="mock-state">
+        {message}
+      </Text>
+      <Button
+        tone={urgent ? 'amber' : 'plain'}
+        icon="timer-outline"
+        label={label}
+        testID="mock"
+        onPress={open}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,88 @@
+import {Columns} from 'components/Columns';
+import {Notice} from 'components/Notice';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {EditionPicker} from 'features/rulePickers';
+import {StorageNotices} from 'features/storageNotices';
+import {useOpenDrill} from 'features/study/hooks';
+import {LinkRow} from 'features/study/LinkRow';
+import {Unlock} from 'features/study/Unlock';
+import {disclaimerText} from 'i18n/en/disclaimer';
+import {drillsText, hubText, studyText} from 'i18n/en/study';
+import type {ReactElement} from 'react';
+import type {StudyProps} from '../types';
+import {MockPanel} from './MockPanel';
+import {styles} from './styles';
+import {TodayPanel} from './TodayPanel';
+import {useHub} from './viewModel';
+
+export function HubScene({
+  bank,
+  navigation,
+}: StudyProps<'Study'>): ReactElement {
+  const hub = useHub(bank);
+  const {edition, changes, strength} = hub;
+  const openDrill = useOpenDrill(bank, edition);
+  return (
+    <Screen title={studyText.title}>
+      <StorageNotices />
+      <EditionPicker
+        label={hubText.edition}
+        value={edition}
+        onChange={hub.setEdition}
+      />
+      <Columns>
+        <>
+          <TodayPanel hub={hub} />
+          <MockPanel edition={edition} />
+        </>
+        <>
+          <LinkRow
+            icon="chart-bar"
+            title={hubText.progress}
+            bar={strength}
+            detail={studyText.strength(strength)}
+            testID="study-progress"
+            onPress={() => navigation.navigate('StudyProgress', {edition})}
+          />
+          <LinkRow
+            icon="target"
+            title={hubText.drills}
+            detail={hubText.drillsHint}
+            testID="drills"
+            onPress={() => navigation.navigate('StudyDrills', {edition})}
+          />
+          {changes && (
+            <LinkRow
+              icon="new-box"
+              title={studyText.changes}
+              detail={drillsText.size(changes.open, changes.total)}
+              locked={changes.open === 0}
+              testID="drill-changes"
+              onPress={() => openDrill({by: 'changes'})}
+            />
+          )}
+          <LinkRow
+            icon="calendar-check"
+            title={hubText.plan}
+            detail={hubText.planState(hub.daysToExam, hub.agenda.newPerDay)}
+            testID="study-plan"
+            onPress={() => navigation.navigate('StudyPlan', {edition})}
+          />
+          {!hub.paid && (
+            <Notice message={hubText.free(strength.total)}>
+              <Unlock chapters={bank.chapters[edition]} />
+            </Notice>
+          )}
+          <Text
+            variant="small"
+            colour="muted"
+            testID="disclaimer"
+            style={styles.disclaimer}>
+            {`${disclaimerText.unofficial} ${disclaimerText.study} ${disclaimerText.bank}`}
+          </Text>
+        </>
+      </Columns>
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import {Columns} from 'components/Columns';
+import {Panel} from 'components/Panel';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {minutesAndSeconds} from 'core/game/clockText';
+import {hasPassed, percentOf, type MockAttempt} from 'core/study/attempt';
+import {useAppSelector} from 'data/redux/hooks';
+import {Bar} from 'features/study/Bar';
+import {Trend} from 'features/study/Trend';
+import {progressText, resultText, studyText} from 'i18n/en/study';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {styles} from './styles';
+
+export function Score({attempt}: {attempt: MockAttempt}): ReactElement {
+  const all = useAppSelector(state => state.study.attempts[attempt.edition]);
+  const soFar = all.slice(0, all.findIndex(({id}) => id === attempt.id) + 1);
+  const passed = hasPassed(attempt);
+  return (
+    <Columns>
+      <>
+        <Panel title={studyText.edition(attempt.edition)}>
+          <Row wrap style={styles.spread}>
+            <Text
+              variant="display"
+              colour={passed ? 'good' : 'error'}
+              testID="mock-verdict">
+              {resultText.verdict(passed)}
+            </Text>
+            <Text variant="display" testID="mock-score">
+              {studyText.outOf(attempt.score, attempt.total)}
+            </Text>
+          </Row>
+          <Text variant="small" colour="muted">
+            {resultText.facts(
+              percentOf(attempt),
+              attempt.passMark,
+              minutesAndSeconds(attempt.durationSec),
+            )}
+          </Text>
+          {attempt.timedOut && (
+            <Text variant="small" colour="gold" testID="mock-timed-out">
+              {resultText.timedOut}
+            </Text>
+          )}
+        </Panel>
+        {soFar.length > 1 && (
+          <Panel title={progressText.trend}>
+            <Trend attempts={soFar} />
+          </Panel>
+        )}
+      </>
+      <Panel title={resultText.byTopic}>
+        {attempt.topics.map(({topic, score, total}) => (
+          <View
+            key={topic}
+            accessible
+            testID="topic-score"
+            style={styles.topic}>
+            <Row>
+              <Text variant="small" style={styles.name}>
+                {studyText.topics[topic]}
+              </Text>
+              <Text variant="small">{studyText.outOf(score, total)}</Text>
+            </Row>
+            <Bar right={score} wrong={total - score} total={total} />
+          </View>
+        ))}
+      </Panel>
+    </Columns>
+  );
+}

@@ -1,0 +1,62 @@
+import {Button} from 'components/Button';
+import {Columns} from 'components/Columns';
+import {DiscardGuard} from 'components/Dialog/DiscardGuard';
+import {Field} from 'components/Field';
+import {Notice} from 'components/Notice';
+import {Panel} from 'components/Panel';
+import {Screen} from 'components/Screen';
+import {MOCK_SETTINGS} from 'core/study/mockSettings';
+import {Unlock} from 'features/study/Unlock';
+import {mockText, studyText} from 'i18n/en/study';
+import type {ReactElement} from 'react';
+import type {StudyProps} from '../types';
+import {useMockSetup} from './viewModel';
+
+export function MockSetupScene({
+  bank,
+  route,
+}: StudyProps<'MockSetup'>): ReactElement {
+  const {edition} = route.params;
+  const chapters = bank.chapters[edition];
+  const setup = useMockSetup(edition, chapters);
+  return (
+    <Screen
+      title={mockText.title}
+      footer={
+        <Button
+          grow
+          tone="accent"
+          label={mockText.start}
+          testID="start-mock"
+          onPress={setup.start}
+        />
+      }>
+      <Columns>
+        <Panel title={studyText.edition(edition)}>
+          {MOCK_SETTINGS.map(name => (
+            <Field
+              key={name}
+              label={mockText.fields[name]}
+              inputMode="numeric"
+              selectTextOnFocus
+              value={setup.text(name)}
+              error={setup.error(name)}
+              testID={`mock-${name}`}
+              errorTestID={`error-${name}`}
+              onChangeText={text => setup.type(name, text)}
+            />
+          ))}
+        </Panel>
+        <>
+          {setup.note && (
+            <Notice message={setup.note} testID="mock-note">
+              <Unlock chapters={chapters} />
+            </Notice>
+          )}
+          <Notice message={mockText.rules} />
+        </>
+      </Columns>
+      <DiscardGuard dirty={setup.dirty} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import {Button} from 'components/Button';
+import {Chip} from 'components/Chip';
+import {Choice} from 'components/Choice';
+import {Columns} from 'components/Columns';
+import {DiscardGuard} from 'components/Dialog/DiscardGuard';
+import {Field} from 'components/Field';
+import {Notice} from 'components/Notice';
+import {Panel} from 'components/Panel';
+import {Row} from 'components/Row';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {NEW_PER_DAY_CHOICES} from 'core/study/progress';
+import {commonText} from 'i18n/en/common';
+import {planText} from 'i18n/en/study';
+import type {ReactElement} from 'react';
+import type {StudyProps} from '../types';
+import {usePlan} from './viewModel';
+
+const PARTS = ['day', 'month', 'year'] as const;
+const WEEKS_AHEAD = [2, 4, 8];
+const PACES = NEW_PER_DAY_CHOICES.map(value => ({
+  value,
+  label: String(value),
+  testID: `new-per-day-${value}`,
+}));
+
+export function PlanScene({
+  bank,
+  route,
+}: StudyProps<'StudyPlan'>): ReactElement {
+  const {edition} = route.params;
+  const plan = usePlan(edition, bank.chapters[edition]);
+  return (
+    <Screen
+      title={planText.title}
+      footer={
+        <Button
+          grow
+          tone="accent"
+          label={commonText.save}
+          testID="save-plan"
+          onPress={plan.save}
+        />
+      }>
+      <Columns>
+        <Panel title={planText.exam(edition)}>
+          <Row>
+            {PARTS.map(part => (
+              <Field
+                key={part}
+                grow
+                label={planText.parts[part]}
+                placeholder={planText.placeholders[part]}
+                inputMode="numeric"
+                selectTextOnFocus
+                value={plan.typed[part]}
+                testID={`exam-${part}`}
+                onChangeText={text => plan.type(part, text)}
+              />
+            ))}
+          </Row>
+          {plan.error && (
+            <Notice problem message={plan.error} testID="error-exam" />
+          )}
+          <Row wrap>
+            {WEEKS_AHEAD.map(weeks => (
+              <Chip
+                key={weeks}
+                label={planText.inWeeks(weeks)}
+                testID={`exam-in-${weeks}`}
+                onPress={() => plan.setWeeksAhead(weeks)}
+              />
+            ))}
+            <Chip
+              label={planText.noExam}
+              testID="no-exam"
+              onPress={() => plan.setWeeksAhead(null)}
+            />
+          </Row>
+          <Text variant="small" colour="muted">
+            {planText.examHint}
+          </Text>
+        </Panel>
+        <Panel title={planText.pace}>
+          <Choice
+            label={planText.newPerDay}
+            options={PACES}
+            value={plan.newPerDay}
+            onChange={plan.setNewPerDay}
+          />
+          {plan.note && <Notice message={plan.note} testID="pace-note" />}
+        </Panel>
+      </Columns>
+      <DiscardGuard dirty={plan.dirty} />
+    </Screen>
+  );
+}
