@@ -36,6 +36,12 @@ export function wordingFile(edition: Edition): string {
   return path.join(ASSETS, 'wording', `${edition}.json`);
 }
 
+/** Empty unless a publisher has added the official wording. */
+export function readWording(edition: Edition): Wording {
+  const file = wordingFile(edition);
+  return fs.existsSync(file) ? JSON.parse(fs.readFileSync(file, 'utf8')) : {};
+}
+
 export function editionQuestions(
   bank: Bank,
   edition: Edition,

@@ -8,7 +8,7 @@ import {space} from 'theme/tokens';
 import {useWindowFit} from 'theme/useWindowFit';
 import {Options} from './Options';
 
-/** The share of the window that stays above the verdict, for the options. */
+/** The share of the window that stays above the verdict. */
 const ABOVE_VERDICT = 0.35;
 
 interface Props {
@@ -23,7 +23,18 @@ interface Props {
 /** A stem and its options. Each showing starts at the top. */
 export function QuestionPage({verdict, ...options}: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const {height, gutter} = useWindowFit();
+  const {height, gutter, size} = useWindowFit();
+  const stacked = size === 'phone';
+  const revealed = verdict && (
+    <View
+      onLayout={({nativeEvent: {layout}}) =>
+        scroller.current?.scrollTo({
+          y: Math.max(0, layout.y - height * ABOVE_VERDICT),
+        })
+      }>
+      {verdict}
+    </View>
+  );
   return (
     <ScrollView
       key={options.showing}
@@ -33,23 +44,17 @@ export function QuestionPage({verdict, ...options}: Props): ReactElement {
       style={{marginHorizontal: -gutter}}
       contentContainerStyle={[styles.content, {paddingHorizontal: gutter}]}>
       <Columns>
-        <Panel>
-          <Text variant="heading" testID="question-stem">
-            {options.question.stem}
-          </Text>
-        </Panel>
+        <>
+          <Panel>
+            <Text variant="heading" testID="question-stem">
+              {options.question.stem}
+            </Text>
+          </Panel>
+          {!stacked && revealed}
+        </>
         <Options {...options} />
       </Columns>
-      {verdict && (
-        <View
-          onLayout={({nativeEvent: {layout}}) =>
-            scroller.current?.scrollTo({
-              y: Math.max(0, layout.y - height * ABOVE_VERDICT),
-            })
-          }>
-          {verdict}
-        </View>
-      )}
+      {stacked && revealed}
     </ScrollView>
   );
 }

@@ -10,6 +10,7 @@ const PARTS: Record<string, string> = {
   sync: 'The state of cloud sync',
   revisions: 'The list of changes for cloud sync',
   signature: 'Your signature',
+  study: 'Part of your study progress',
 };
 
 const FATES: Record<ProblemKind, string> = {

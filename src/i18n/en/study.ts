@@ -75,6 +75,7 @@ export const questionText = {
   wrongOption: (option: string): string => `${option}. Your answer, wrong`,
   correct: 'Correct',
   wrong: 'Wrong',
+  answerIs: (option: string): string => `Answer: ${option}`,
   unanswered: 'Not answered',
   comesBack: (days: number): string => `Due again ${inDays(days)}`,
   inReview: (days: number): string => `In Review · due ${inDays(days)}`,

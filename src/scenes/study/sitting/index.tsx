@@ -42,6 +42,11 @@ function Verdict({question, choice, schedule}: VerdictProps): ReactElement {
           {schedule}
         </Text>
       </Row>
+      {!correct && (
+        <Text variant="strong" colour="good">
+          {questionText.answerIs(question.options[question.correctIndex] ?? '')}
+        </Text>
+      )}
       <Passage question={question} />
     </Panel>
   );

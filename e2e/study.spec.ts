@@ -1,0 +1,207 @@
+import {
+  accessFaults,
+  el,
+  expect,
+  expectTexts,
+  openFrozen,
+  pass,
+  startGame,
+  tap,
+  test,
+} from './support/app';
+import {unlock} from './support/billing';
+import {seedDisk, storedValue} from './support/disk';
+import {answer, answerAll, optionTexts, questionsIn} from './support/study';
+
+const HOUR = 3600;
+
+test('Acceptance check 11: Wrong answer review', async ({page}) => {
+  await openFrozen(page);
+  await pass(page, 4 * HOUR);
+  await tap(page, 'open-study', 'practice');
+  await expect(el(page, 'question-stem')).toBeVisible();
+  await expect(el(page, 'passage')).toHaveCount(0);
+  const question = await answer(page, false);
+  await expectTexts(page, {
+    'answer-result': /^Wrong/,
+    article: question.article,
+    passage: question.articleQuote,
+    why: question.why,
+    wording: question.official ? 'Official wording' : /app’s words/,
+  });
+  expect(await optionTexts(page)).toEqual(question.shown);
+  await tap(page, 'back');
+  await expectTexts(page, {'review-count': '1', 'due-count': '0'});
+
+  // Wrong at 22:00, and the app is opened again at 08:00.
+  await pass(page, 10 * HOUR);
+  await page.reload();
+  await tap(page, 'open-study');
+  await expectTexts(page, {'review-count': '1', 'due-count': '1'});
+  await tap(page, 'practice');
+  await expectTexts(page, {'question-stem': question.stem});
+});
+
+test('a missed question returns once, and leaves Review only in a later sitting', async ({
+  page,
+}) => {
+  await openFrozen(page);
+  await tap(page, 'open-study', 'drills', 'by-article', 'drill-18');
+  const [missed, again] = await answerAll(page, [false, true]);
+  expect(again.id).toBe(missed.id);
+  await expectTexts(page, {'sitting-score': /^0 of 1/});
+  await tap(page, 'sitting-done', 'back');
+  await expectTexts(page, {'review-count': '1'});
+  await tap(page, 'review');
+  await answerAll(page, [true]);
+  await tap(page, 'sitting-done');
+  await expectTexts(page, {'review-count': '0'});
+  await tap(page, 'review');
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+});
+
+test('a free user practises the 20 free questions, shuffled, and then meets the paywall', async ({
+  page,
+}) => {
+  await openFrozen(page);
+  await tap(page, 'open-study', 'practice');
+  const asked = await answerAll(page, Array(20).fill(true));
+  const free = questionsIn('2026').filter(({freeTier}) => freeTier);
+  expect(asked.map(({id}) => id).sort()).toEqual(free.map(({id}) => id).sort());
+  expect(asked.some(each => each.place !== each.correctIndex)).toBe(true);
+  await expectTexts(page, {'sitting-score': /^20 of 20/});
+  await tap(page, 'sitting-done');
+  await expectTexts(page, {practice: /ahead/, 'new-count': '0'});
+
+  await tap(page, 'drill-changes', 'purchase');
+  expect((await answer(page, true)).changed).toBe(true);
+});
+
+test('during a live game the full bank is refused with a toast', async ({
+  page,
+}) => {
+  await openFrozen(page);
+  await startGame(page);
+  await tap(page, 'game-menu', 'go-home', 'open-study', 'unlock-bank');
+  await expect(el(page, 'toast')).toBeVisible();
+  await expect(el(page, 'paywall')).toHaveCount(0);
+});
+
+test('the hub starts at the default edition, and each edition has its own progress', async ({
+  page,
+}) => {
+  const settings = {defaultProfileId: 'federation', defaultEdition: '2024'};
+  await seedDisk(page, {settings: storedValue(settings)});
+  await openFrozen(page);
+  await tap(page, 'open-study');
+  await expect(el(page, 'edition-2024')).toBeChecked();
+  await expectTexts(page, {
+    disclaimer: /unofficial.*not replace.*model-written/,
+  });
+  await expect(el(page, 'drill-changes')).toHaveCount(0);
+  await tap(page, 'drills', 'by-article', 'drill-43');
+  await answer(page, false, '2024');
+  await expectTexts(page, {article: /^43\./});
+  await tap(page, 'back', 'back');
+  await expectTexts(page, {'review-count': '1'});
+  await tap(page, 'edition-2026');
+  await expectTexts(page, {'review-count': '0'});
+});
+
+test.describe('in New York', () => {
+  test.use({timezoneId: 'America/New_York'});
+
+  test('a card falls due at local midnight, also on a 23-hour day', async ({
+    page,
+  }) => {
+    await page.clock.install({time: new Date('2027-03-14T00:30:00-05:00')});
+    await page.goto('./');
+    await tap(page, 'open-study', 'practice');
+    await answer(page, false);
+    await tap(page, 'back');
+    await page.clock.pauseAt(new Date('2027-03-14T23:58:00-04:00'));
+    await expectTexts(page, {'due-count': '0'});
+    await pass(page, 180);
+    await expectTexts(page, {'due-count': '1'});
+  });
+});
+
+test('an exam date raises the daily pace, and a bad date is refused', async ({
+  page,
+}) => {
+  await openFrozen(page);
+  await unlock(page);
+  await tap(page, 'open-study', 'study-plan');
+  for (const [part, text] of Object.entries({
+    day: '31',
+    month: '2',
+    year: '27',
+  })) {
+    await el(page, `exam-${part}`).fill(text);
+  }
+  await tap(page, 'save-plan');
+  await expectTexts(page, {'error-exam': /not a date/});
+  await tap(page, 'back', 'cancel', 'exam-in-2', 'save-plan');
+  const pace = Math.ceil(questionsIn('2026').length / 11);
+  await expectTexts(page, {
+    'study-plan': /Exam in 14 days/,
+    'new-count': String(pace),
+  });
+  await tap(page, 'study-plan', 'no-exam', 'new-per-day-5', 'save-plan');
+  await expectTexts(page, {'new-count': '5'});
+});
+
+test('progress sorts articles into weak and strong, and leads to their drills', async ({
+  page,
+}) => {
+  await openFrozen(page);
+  await tap(page, 'open-study', 'practice');
+  const [known, missed] = await answerAll(page, [true, false]);
+  await tap(page, 'back', 'study-progress');
+  await expect(el(page, 'strong-articles')).toContainText(known.articleTitle);
+  await el(page, 'weak-articles').getByRole('button').click();
+  await expectTexts(page, {'question-stem': missed.stem});
+});
+
+test('the bank loads only once Study opens, and then needs no network', async ({
+  page,
+  context,
+}) => {
+  const fetched: string[] = [];
+  page.on('requestfinished', request => fetched.push(request.url()));
+  await page.goto('./');
+  await expect(el(page, 'open-study')).toBeVisible();
+  expect(fetched.join()).not.toMatch(/bank|time-out/);
+  await tap(page, 'open-study');
+  await expect.poll(() => fetched.join()).toContain('f-instant-replay');
+  await context.setOffline(true);
+  await tap(page, 'practice');
+  await answerAll(page, [true, true, true]);
+  await expectTexts(page, {'question-position': 'Question 4 of 20'});
+});
+
+test('a bank that cannot be loaded says so', async ({page}) => {
+  await page.route('**/bank-*.js', route => route.abort());
+  await page.goto('./');
+  await tap(page, 'open-study');
+  await expect(page.getByRole('alert')).toContainText('could not be loaded');
+  await expect(el(page, 'retry')).toBeVisible();
+});
+
+test("Study's screens have no serious access fault", async ({page}) => {
+  await page.goto('./');
+  const check = async (...ids: string[]) => {
+    await tap(page, ...ids);
+    await expect(page.getByText('Loading…')).toHaveCount(0);
+    expect(await accessFaults(page), ids.join()).toEqual([]);
+  };
+  await check('open-study');
+  await check('practice', 'option-0');
+  await check('back', 'drills');
+  await check('back', 'study-plan');
+  await check('back', 'mock');
+  await check('start-mock', 'option-0');
+  await check('mock-overview');
+  await check('submit-mock', 'confirm');
+  await check('back', 'study-progress');
+});
