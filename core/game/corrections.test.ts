@@ -50,6 +50,12 @@ test('a time-out cannot be restored beyond the allowance', () => {
   );
 });
 
+test('a voided time-out gives no signals', () => {
+  const table = new Table().do({type: 'timeout', team: 'home'});
+  table.do(correct(table.last.id, {undone: true}));
+  expect(table.wait(70).cueKinds).toEqual([]);
+});
+
 test('a late foul takes its place in playing order, and undoing it moves no clock', () => {
   const table = new Table()
     .toPeriod(2)
@@ -113,6 +119,15 @@ describe('taking over', () => {
     });
     table.do('undo', 'undo');
     expect(standingIn(table.game, 1)).toEqual(standingIn(new Table().game, 1));
+  });
+
+  test('with no time given, leaves the clocks of the same period alone', () => {
+    const table = new Table().do('startStop').wait(10);
+    table.do({...takeOver(table), period: 1, gameClockMs: undefined}).wait(1);
+    expect([table.points, table.board]).toEqual(['48-51', '09:49 13 running']);
+    expect(table.do('undo').board).toBe('09:49 13 running');
+    table.do({...takeOver(table), gameClockMs: undefined});
+    expect(table.board).toBe('10:00 24 stopped');
   });
 
   test('counts what is already recorded once, and refuses less', () => {

@@ -1,6 +1,7 @@
 import {lastPeriodOfFirstHalf, MINUTE} from '../rules/periods';
 import {isPeriodOver} from './clocks';
 import type {Cue} from './cues';
+import {findEntry} from './log';
 import type {Countdown, Game} from './model';
 import {hasNextPeriod} from './standing';
 
@@ -27,11 +28,17 @@ export function breakKind(game: Game): Countdown['kind'] {
     : 'break';
 }
 
-/** A break counts only while a period is to follow, which a late score can change. */
+/**
+ * A break counts only while a period is to follow, which a late score can
+ * change, and a time-out only while it is not voided.
+ */
 export function activeCountdown(game: Game): Countdown | null {
-  return isPeriodOver(game) && !hasNextPeriod(game)
-    ? null
-    : game.pending.countdown;
+  const {countdown} = game.pending;
+  const lapsed =
+    (isPeriodOver(game) && !hasNextPeriod(game)) ||
+    (countdown?.kind === 'timeout' &&
+      findEntry(game, countdown.eventId)?.undone);
+  return lapsed ? null : countdown;
 }
 
 export function signalCue(countdown: Countdown, leftMs: number): Cue {

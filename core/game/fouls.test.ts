@@ -124,3 +124,10 @@ test('there is no break to count a foul in after a decided game', () => {
   const table = new Table({periods: 1}).score('home', '4', 2).do('endPeriod');
   expect(breakFoul(table.foul('away', '4').game)).toBeUndefined();
 });
+
+test('putting time back does not change the order of fouls', () => {
+  const table = new Table().set('3.2').foul('home', '4');
+  table.set('5.8').foul('home', '4', 'D');
+  expect(teamFouls(table.game, 'home')).toBe(2);
+  expect([...totalsOf(table.game).flagged]).toEqual([]);
+});

@@ -118,9 +118,22 @@ function addFoul(totals: Totals, foul: GameEvent, profile: RuleProfile): void {
   player.out = player.disqualified || player.fouls >= profile.playerFoulLimit;
 }
 
+type Place = Pick<GameEvent, 'period' | 'gameClockMs' | 'seq'>;
+type FoulPlace = Place & {foul: GameEvent};
+
 /** Playing order, which differs from `seq` once entries are moved or inserted. */
-export function inPlayingOrder(a: GameEvent, b: GameEvent): number {
+export function inPlayingOrder(a: Place, b: Place): number {
   return a.period - b.period || b.gameClockMs - a.gameClockMs || a.seq - b.seq;
+}
+
+/** Time put back on the clock is played after the fouls already called, whatever their stamps. */
+function keepBefore(places: FoulPlace[], edit: GameEvent): void {
+  const putBack = edit.before && edit.gameClockMs > edit.before.gameClockMs;
+  for (const place of putBack ? places : []) {
+    if (place.period === edit.period) {
+      place.gameClockMs = Math.max(place.gameClockMs, edit.gameClockMs);
+    }
+  }
 }
 
 function tally(events: GameEvent[], profile: RuleProfile): Totals {
@@ -131,7 +144,7 @@ function tally(events: GameEvent[], profile: RuleProfile): Totals {
     flagged: new Set(),
     arrow: null,
   };
-  const fouls: GameEvent[] = [];
+  const fouls: FoulPlace[] = [];
   for (const event of events) {
     const {type, team, points, playerId} = event;
     if (event.undone) {
@@ -143,7 +156,10 @@ function tally(events: GameEvent[], profile: RuleProfile): Totals {
         playerIn(totals, playerId).points += points;
       }
     } else if (type === 'foul') {
-      fouls.push(event);
+      const {period, gameClockMs, seq} = event;
+      fouls.push({period, gameClockMs, seq, foul: event});
+    } else if (type === 'clockEdit') {
+      keepBefore(fouls, event);
     } else if (type === 'timeout' && team) {
       totals[team].timeouts.push(event);
     } else if (type === 'possession') {
@@ -152,7 +168,9 @@ function tally(events: GameEvent[], profile: RuleProfile): Totals {
       addCarried(totals, event.period, event.carried, profile);
     }
   }
-  fouls.sort(inPlayingOrder).forEach(foul => addFoul(totals, foul, profile));
+  fouls
+    .sort(inPlayingOrder)
+    .forEach(({foul}) => addFoul(totals, foul, profile));
   return totals;
 }
 

@@ -102,6 +102,16 @@ describe('Keep time', () => {
     expect(table.do('undo', 'keepTime').board).toBe('09:48 21 running');
   });
 
+  test.each(['keepTime', 'redo'] as const)(
+    '%s leaves alone a reset that was undone before a later entry',
+    offer => {
+      const table = afterBasket().do(full).wait(1).do('undo').wait(2);
+      table.score('away', '4', 2).wait(3);
+      expect(table.board).toBe('09:46 10 running');
+      expect(table.do('undo', offer).board).toBe('09:46 10 running');
+    },
+  );
+
   test('ends with a clock edit or a change of period', () => {
     expect(canKeepTime(afterBasket().do('undo').set('9:00').game)).toBe(false);
     expect(canKeepTime(afterBasket().do('undo').toPeriod(2).game)).toBe(false);

@@ -41,8 +41,9 @@ function shortfall(standing: Carried, recorded: Carried): Carried {
 }
 
 export const takeOver: Handler<'takeOver'> = (game, command, now) => {
-  const {period, gameClockMs, standing} = command;
+  const {period, standing} = command;
   const profile = game.profileSnapshot;
+  const gameClockMs = command.gameClockMs ?? periodLengthMs(profile, period);
   const inRange = (value: number, min: number, max: number): boolean =>
     Number.isInteger(value) && value >= min && value <= max;
   if (!inRange(period, game.currentPeriod, MAX_PERIOD)) {
@@ -59,6 +60,9 @@ export const takeOver: Handler<'takeOver'> = (game, command, now) => {
   const amounts = Object.values(carried).flatMap(part => Object.values(part));
   if (!amounts.every(amount => inRange(amount, 0, MAX_CARRIED))) {
     return 'badStanding';
+  }
+  if (command.gameClockMs === undefined && period === game.currentPeriod) {
+    return logEntry(game, {type: 'takeover', carried, before: null}, now);
   }
   const logged = logEntry(
     game,

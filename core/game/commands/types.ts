@@ -37,8 +37,11 @@ interface Commands {
   correct: {eventId: string; changes: Partial<EntryFacts>};
   insert: {entryType: PlayType; facts: Stamp & Partial<EntryFacts>};
   countInNextPeriod: {};
-  /** `standing` holds the totals as the table has them, not what to add. */
-  takeOver: Stamp & {standing: Carried};
+  /**
+   * `standing` holds the totals as the table has them, not what to add. With no
+   * time given, this period's clocks are left alone, and a later one starts full.
+   */
+  takeOver: {period: number; gameClockMs?: number; standing: Carried};
   addPlayer: {team: Team; number: string; name: string};
   editPlayer: {playerId: string; number: string; name: string};
   swapSides: {};

@@ -98,7 +98,9 @@ export const undo: Handler<'undo'> = (game, _, now) => {
   }
   const marked = mark(game, event, true, now);
   const {countdown, unwound, redo} = game.pending;
-  const clocks = unwound ?? clocksOf(game);
+  // Undos in a row add up. An earlier one that left no time on offer is settled.
+  const addsUp = redo.length > 0 || canKeepTime(game);
+  const clocks = (addsUp && unwound) || clocksOf(game);
   const ownCountdown = countdown?.eventId === event.id ? countdown : null;
   const step = {
     eventId: event.id,

@@ -51,7 +51,11 @@ export function LogSheet(): ReactElement {
     icon: 'plus',
     tone: 'plain',
     testID: 'insert-entry',
-    onPress: () => setEditing(LATE_ENTRY),
+    onPress() {
+      // The form starts from the stored clock, which lags a running one.
+      dispatch(send({type: 'tick'}));
+      setEditing(LATE_ENTRY);
+    },
   } as const;
   return (
     <>

@@ -1,9 +1,11 @@
+import {readClocks} from 'core/game/clocks';
 import {gameClockText, parseClock} from 'core/game/clockText';
 import {standingIn} from 'core/game/commands/takeover';
 import type {Carried, Game, Team} from 'core/game/model';
 import {periodLengthMs} from 'core/rules/periods';
 import {useAppDispatch} from 'data/redux/hooks';
 import {send} from 'data/redux/live/thunks';
+import {useTimed} from 'features/liveClock';
 import {gameText} from 'i18n/en/game';
 import {refusalText} from 'i18n/en/refusals';
 import {useState} from 'react';
@@ -35,10 +37,13 @@ export function useTakeover(game: Game, onDone: () => void): Takeover {
   const [error, setError] = useState<string | null>(null);
   const recorded = standingIn(game, period);
   const playerFouls = {...recorded.playerFouls, ...counted};
-  const defaultMs =
-    period === game.currentPeriod
-      ? game.gameClockMs
-      : periodLengthMs(profile, period);
+  const defaultClock = useTimed((live, now) =>
+    gameClockText(
+      period === live.currentPeriod
+        ? readClocks(live, now).gameMs
+        : periodLengthMs(profile, period),
+    ),
+  );
 
   function sideOf(team: Team): Carried[Team] {
     const read = (count: Count): number =>
@@ -51,7 +56,7 @@ export function useTakeover(game: Game, onDone: () => void): Takeover {
   }
 
   function confirm(): void {
-    const gameClockMs = clock.trim() ? parseClock(clock) : defaultMs;
+    const gameClockMs = clock.trim() ? parseClock(clock) : undefined;
     const standing = {home: sideOf('home'), away: sideOf('away'), playerFouls};
     const refusal =
       typeof gameClockMs === 'string'
@@ -71,7 +76,7 @@ export function useTakeover(game: Game, onDone: () => void): Takeover {
     setPeriod,
     clock,
     setClock,
-    defaults: {...recorded, clock: gameClockText(defaultMs)},
+    defaults: {...recorded, clock: defaultClock},
     typed,
     type: (team, count, text) =>
       setTyped({...typed, [`${team}-${count}`]: text}),
