@@ -22,6 +22,14 @@ test.each([
   ['\uFEFF7\u00A0Ana', '7 Ana'],
   ['Harbour U14 2026/27\n\nNumber Name\n7 Ana\n8', '7 Ana|8'],
   ['Under 14 girls\n7 Ана\n8 李娜', '7 Ана|8 李娜'],
+  ['Under 14\n7 Ana\n8 Bo', '7 Ana|8 Bo'],
+  ['Harbour Team 2\nPlayers (12)\nAna 7', '7 Ana'],
+  ['7 Round\nAna Game 8', '7 Round|8 Ana Game'],
+  ['12 players\n4 5', '4 5'],
+  ['7 Ana\n8 Bo\nTotal: 2', '7 Ana|8 Bo'],
+  ['Ana 7\n8 Bo\n9 Cy', '7 Ana|8 Bo|9 Cy'],
+  ['\'00\tAna\n="0",Bo\n7 Cy', '00 Ana|0 Bo|7 Cy'],
+  ['\u200E7 Ana\n•8 Bo\n9—Cy', '7 Ana|8 Bo|9 Cy'],
   ['  \n', ''],
 ])('%j reads as %s', (text, roster) => {
   expect(read(text)).toBe(roster);
@@ -37,6 +45,7 @@ test.each([
   ['000', 'badNumber', '000'],
   ['7 Ana\nBo', 'noNumber', 'Bo'],
   ['Ana', 'noNumber', 'Ana'],
+  ['Ana 7 (C)\nBo 8', 'ambiguousLine', 'Ana 7 (C)'],
   ['1\t7\tAna', 'ambiguousLine', '1 7 Ana'],
   [`7 ${'a'.repeat(31)}`, 'nameTooLong', 'a'.repeat(31)],
   [[...Array(16).keys()].join(' '), 'tooManyPlayers', '15'],
@@ -47,4 +56,15 @@ test.each([
 
 test('a line taken for a title is reported', () => {
   expect(parseRoster('Harbour\n7 Ana').headings).toEqual(['Harbour']);
+});
+
+test('an earlier team comes back with the same numbers and names', () => {
+  const players = ['23', 'Li, Ana', 'Bo 2', 'Team', null].map((name, at) => ({
+    number: String(at),
+    name,
+  }));
+  expect(parseRoster(`${rosterText(players)}\n9 Cy`, players).players).toEqual([
+    ...players,
+    {number: '9', name: 'Cy'},
+  ]);
 });

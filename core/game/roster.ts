@@ -19,7 +19,7 @@ export interface RosterError {
 
 export interface ParsedRoster {
   players: RosterLine[];
-  /** Lines above the players that were taken for a title. */
+  /** Lines that were taken for a title or a total. */
   headings: string[];
   error: RosterError | null;
 }
@@ -38,8 +38,10 @@ const isNumeric = (token: string): boolean => /^-?\d/.test(token);
 /** A line as numbers and the names between them. */
 function partsOf(line: string): string[] {
   const tokens = line
+    .replace(/[\u200B\u200E\u200F\u202A-\u202E\u2060]/g, '')
+    .replace(/(^|[\s,;"])(?:['’•*]|="+)(?=\d)/g, '$1')
     .replace(/(^|\s)(no|nr|n[º°])\.?\s*(?=\d)/gi, ' ')
-    .replace(/(\d)[.:)\]–-](?!\d)/g, '$1 ')
+    .replace(/(\d)[.:)\]–—-](?!\d)/g, '$1 ')
     .replace(/[([](\d+)/g, ' $1')
     .split(/[\s,;|#"“”]+/)
     .filter(token => !/^[.:*•–—/-]*$/.test(token));
@@ -55,12 +57,30 @@ function partsOf(line: string): string[] {
   return parts;
 }
 
-/** "No. Name", "Harbour 2026/27", "Under 14 girls". */
+const COUNT = /^(\d+ players|(total|players|total players):? \d+)$/i;
+const TITLE =
+  /^(\D* )?(u|under|team|game|match|round|week|group|division|grade|year|season|roster|squad):? \d+$/i;
+
+/** "12 players", "Total: 12". */
+const isCount = (parts: string[]): boolean => COUNT.test(parts.join(' '));
+
+/** "(C)" or "PG", which follow a player's number and not a title's. */
+const PLAYER_MARK = /^(\(.*\)|\S{1,2}|capt.*)$/i;
+
+/** "No. Name", "Harbour 2026/27", "Under 14 girls", "Team 2". */
 function isHeading(parts: string[]): boolean {
   const numbers = parts.filter(isNumeric);
   const inMidSentence =
-    parts.length === 3 && numbers.length === 1 && isNumeric(parts[1] ?? '');
-  return inMidSentence || numbers.every(number => /\d{4}|\//.test(number));
+    parts.length === 3 &&
+    numbers.length === 1 &&
+    isNumeric(parts[1] ?? '') &&
+    !PLAYER_MARK.test(parts[2] ?? '');
+  return (
+    inMidSentence ||
+    isCount(parts) ||
+    TITLE.test(parts.join(' ')) ||
+    numbers.every(number => /\d{4}|\//.test(number))
+  );
 }
 
 function playersIn(parts: string[]): RosterLine[] | RosterError['kind'] {
@@ -97,23 +117,41 @@ function add(players: RosterLine[], typed: RosterLine): RosterError | null {
   return null;
 }
 
-/** Reads a roster as people type or paste it. */
-export function parseRoster(text: string): ParsedRoster {
+const lineOf = ({number, name}: RosterLine): string =>
+  `${number} ${name ?? ''}`.trim();
+
+/**
+ * Reads a roster as people type or paste it. A line that still reads as one of
+ * the `known` players is that player, even with digits or commas in the name.
+ */
+export function parseRoster(
+  text: string,
+  known: RosterLine[] = [],
+): ParsedRoster {
   const players: RosterLine[] = [];
   if (text.length > MAX_ROSTER_TEXT) {
     return {players, headings: [], error: {kind: 'textTooLong', subject: ''}};
   }
   const lines = text
     .split(/[\r\n\u2028]+/)
-    .map(line => ({line: tidyName(line), parts: partsOf(line)}))
+    .map(tidyName)
+    .map(line => ({
+      line,
+      parts: partsOf(line),
+      player: known.find(player => lineOf(player) === line),
+    }))
     .filter(({parts}) => parts.length > 0);
   const first = Math.max(
     0,
-    lines.findIndex(({parts}) => !isHeading(parts)),
+    lines.findIndex(({parts, player}) => player || !isHeading(parts)),
   );
   const headings = lines.slice(0, first).map(({line}) => line);
-  for (const {line, parts} of lines.slice(first)) {
-    const found = playersIn(parts);
+  for (const {line, parts, player: listed} of lines.slice(first)) {
+    if (!listed && isCount(parts)) {
+      headings.push(line);
+      continue;
+    }
+    const found = listed ? [listed] : playersIn(parts);
     if (typeof found === 'string') {
       return {players, headings, error: {kind: found, subject: line}};
     }
@@ -129,8 +167,6 @@ export function parseRoster(text: string): ParsedRoster {
 
 export function rosterText(players: RosterLine[]): string {
   return players.some(({name}) => name)
-    ? players
-        .map(({number, name}) => `${number} ${name ?? ''}`.trim())
-        .join('\n')
+    ? players.map(lineOf).join('\n')
     : players.map(({number}) => number).join(' ');
 }

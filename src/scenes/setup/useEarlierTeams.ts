@@ -1,5 +1,5 @@
 import {teamName, TEAMS, type Team, type TeamColour} from 'core/game/model';
-import {rosterText} from 'core/game/roster';
+import {rosterText, type RosterLine} from 'core/game/roster';
 import {rosterOf} from 'core/game/standing';
 import {nameKey} from 'core/text/names';
 import {loadGame} from 'data/redux/games/archive';
@@ -14,6 +14,8 @@ export interface TeamDraft {
   name: string;
   colour: TeamColour;
   roster: string;
+  /** The players of the earlier team that filled the form. */
+  known?: RosterLine[];
 }
 
 export interface EarlierTeam {
@@ -33,6 +35,7 @@ export function useEarlierTeams(): (typed: string) => EarlierTeam[] {
           name: teamName(game, team),
           colour: game[`${team}Colour`],
           roster: rosterText(rosterOf(game, team)),
+          known: rosterOf(game, team),
         }
       : {};
   };

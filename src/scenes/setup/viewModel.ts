@@ -64,7 +64,7 @@ export function useSetup(): SetupModel {
 
   const formOf = (team: Team): TeamForm => {
     const draft = drafts[team];
-    const roster = parseRoster(draft.roster);
+    const roster = parseRoster(draft.roster, draft.known);
     return {
       ...draft,
       nameError: fitsName(tidyName(draft.name)) ? null : setupText.nameTooLong,
@@ -80,7 +80,7 @@ export function useSetup(): SetupModel {
   const setupOf = (team: Team): TeamSetup => ({
     name: tidyName(drafts[team].name) || commonText.teams[team],
     colour: drafts[team].colour,
-    roster: parseRoster(drafts[team].roster).players,
+    roster: parseRoster(drafts[team].roster, drafts[team].known).players,
   });
 
   function start(): void {
