@@ -75,6 +75,47 @@ describe('reading', () => {
     expect(store.getState().games.index).toHaveLength(3);
   });
 
+  test('a reopened game is stored at its finish, though its old copy could not be read', async () => {
+    const device = await usedPhone();
+    const storage = memoryStorage(device.disk);
+    const store = await device.launch({storage});
+    store.dispatch(send({type: 'finish'}));
+    store.dispatch(gameOpened(await store.dispatch(loadGame('a'))));
+    store.dispatch(reopenGame());
+    store.dispatch(basket);
+    const {events} = store.getState().live.game!;
+    const failing = jest.spyOn(storage, 'getItem').mockRejectedValue('busy');
+    void store.dispatch(loadGame('a'));
+    await settle(5000);
+    failing.mockRestore();
+    store.dispatch(send({type: 'finish'}));
+    await settle();
+    expect((await store.dispatch(loadGame('a')))?.events).toEqual(events);
+  });
+
+  test.each([
+    ['sound', undefined],
+    ['damaged', '{'],
+  ])(
+    'a slow read of a %s game gives way to a write made meanwhile',
+    async (_, damage) => {
+      const device = await usedPhone();
+      device.disk.set('game/a', damage ?? device.disk.get('game/a')!);
+      const storage = memoryStorage(device.disk);
+      const store = await device.launch({storage});
+      jest.spyOn(storage, 'getItem').mockImplementationOnce(key => {
+        const text = device.disk.get(key)!;
+        return new Promise(resolve => setTimeout(resolve, 1000, text));
+      });
+      const reading = store.dispatch(loadGame('a'));
+      const later = fullGame('a', 30);
+      store.dispatch(saveGame(later, 'sync'));
+      await settle(2000);
+      expect(await store.dispatch(loadGame('a'))).toEqual(later);
+      expect(await reading).toEqual(later);
+    },
+  );
+
   test.each([
     '{"format":1,"data":{"ga',
     '{"format":1,"data":{"game":7}}',

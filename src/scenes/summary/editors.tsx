@@ -2,6 +2,7 @@ import {Dialog} from 'components/Dialog';
 import {Field} from 'components/Field';
 import type {Command, Refusal} from 'core/game/commands/types';
 import {teamName, type Game, type Player, type Team} from 'core/game/model';
+import {fitsName, tidyName} from 'core/text/names';
 import {EntryDialog} from 'features/gameLog/EntryDialog';
 import type {EntrySubject} from 'features/gameLog/useEntryForm';
 import {usePlayerForm} from 'features/playerForm';
@@ -50,19 +51,25 @@ function TeamsEditor({game, run, onDone}: Props): ReactElement {
     const refused = run({type: 'renameTeams', homeName, awayName});
     return refused ? setRefusal(refused) : onDone();
   };
+  const errorIn = (typed: string): string | null => {
+    const name = tidyName(typed);
+    const faulty = refusal === 'nameMissing' ? !name : !fitsName(name);
+    return refusal && faulty ? refusalText[refusal] : null;
+  };
   return (
     <Dialog title={summaryText.rename} {...saving(save, onDone)}>
       <Field
         label={setupText.team.home}
         testID="home-name"
         value={homeName}
+        error={errorIn(homeName)}
         onChangeText={setHomeName}
       />
       <Field
         label={setupText.team.away}
         testID="away-name"
         value={awayName}
-        error={refusal && refusalText[refusal]}
+        error={errorIn(awayName)}
         onChangeText={setAwayName}
       />
     </Dialog>

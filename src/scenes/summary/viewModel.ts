@@ -22,10 +22,17 @@ export function useSummary(gameId: string): SummaryModel {
   const open = useAppSelector(state => state.games.open);
   const [loading, setLoading] = useState(true);
   useEffect(() => {
+    // A slow read must not replace the game of a Summary opened since.
+    let wanted = true;
     void dispatch(loadGame(gameId)).then(game => {
-      dispatch(gameOpened(game));
-      setLoading(false);
+      if (wanted) {
+        dispatch(gameOpened(game));
+        setLoading(false);
+      }
     });
+    return () => {
+      wanted = false;
+    };
   }, [dispatch, gameId]);
   return {
     game: open?.id === gameId && !loading ? open : null,

@@ -27,6 +27,8 @@ export interface Vault {
   /** Null if the keys cannot be read. */
   keys(prefix: string): Promise<string[] | null>;
   write(key: string, json: string): void;
+  /** Writes even over what could not be read, for a value known to be its successor. */
+  supersede(key: string, json: string): void;
   remove(key: string): void;
   /** Asks for a batch, for changes that `beforeBatch` will bring. */
   schedule(): void;
@@ -49,6 +51,7 @@ async function withRetries<T>(read: () => Promise<T>): Promise<T> {
 export function createVault(storage: KeyValueStore, time: TimeService): Vault {
   let listener: VaultListener | undefined;
   const untouchable = new Set<string>();
+  const changeCounts = new Map<string, number>();
   const queue = createWriteQueue({
     storage,
     defer: time.defer,
@@ -64,13 +67,23 @@ export function createVault(storage: KeyValueStore, time: TimeService): Vault {
     return {status: kind};
   }
 
+  function change(key: string, text: string | null): void {
+    changeCounts.set(key, (changeCounts.get(key) ?? 0) + 1);
+    untouchable.delete(key);
+    queue.put(key, text);
+  }
+
   async function latestText(key: string): Promise<string | null> {
     const unwritten = queue.unwritten.get(key);
     return unwritten === undefined ? storage.getItem(key) : unwritten;
   }
 
   async function read<T>(key: string, schema: z.ZodType<T>): Promise<Read<T>> {
+    const changeCount = changeCounts.get(key);
     const text = await withRetries(() => latestText(key)).catch(() => {});
+    if (changeCounts.get(key) !== changeCount) {
+      return read(key, schema);
+    }
     if (text === undefined) {
       return report(key, 'unreadable');
     }
@@ -109,10 +122,11 @@ export function createVault(storage: KeyValueStore, time: TimeService): Vault {
     keys,
     write(key, json) {
       if (!untouchable.has(key)) {
-        queue.put(key, seal(json));
+        change(key, seal(json));
       }
     },
-    remove: key => queue.put(key, null),
+    supersede: (key, json) => change(key, seal(json)),
+    remove: key => change(key, null),
     schedule: queue.schedule,
     saved: queue.saved,
     listen(given) {

@@ -35,10 +35,13 @@ export const loadIndex =
 /** Stores a finished game. Await `vault.saved()` to know that it is on disk. */
 export const saveGame =
   (game: Game, origin: Origin = 'here'): GameThunk =>
-  (dispatch, _, {vault}) => {
-    vault.write(gameKey(game.id), packGame(game));
-    vault.write(cardKey(game), JSON.stringify(cardOf(game)));
-    vault.write(digestKey(game.id), JSON.stringify(digestOf(game)));
+  (dispatch, getState, {vault}) => {
+    // The live game is about to be cleared, so it must be written whatever became of its old copy.
+    const wasLive = origin === 'here' && getState().live.game?.id === game.id;
+    const write = wasLive ? vault.supersede : vault.write;
+    write(gameKey(game.id), packGame(game));
+    write(cardKey(game), JSON.stringify(cardOf(game)));
+    write(digestKey(game.id), JSON.stringify(digestOf(game)));
     dispatch(gameSaved({game, origin}));
   };
 
