@@ -1,27 +1,22 @@
 import {Figure} from 'components/Figure';
 import {Icon, type IconName} from 'components/Icon';
 import {Touch, type TouchProps} from 'components/Touch';
-import {palette} from 'configuration/palette';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {font, radius, space} from 'theme/tokens';
+import {radius, space} from 'theme/tokens';
 import {toneFills, toneLabels, tones, type Tone} from 'theme/tones';
 
-interface Props extends Omit<TouchProps, 'aria-label'> {
+interface Props extends TouchProps {
   label: string;
-  'aria-label'?: string;
-  /** A second, smaller line. */
-  hint?: string;
-  hintSize?: number;
   icon?: IconName;
   tone?: Tone;
   size: number;
   lines?: number;
 }
 
-/** A button of the game screen, which takes its share of a row. */
+/** A button of the game screen, which takes its share of a row. Children go under the label. */
 export function Key(props: Props): ReactElement {
-  const {label, hint, hintSize, icon, size, lines, style, ...rest} = props;
+  const {label, children, icon, size, lines, style, ...rest} = props;
   const {tone = 'plain', ...touch} = rest;
   const text = (
     <Figure size={size} numberOfLines={lines} style={toneLabels[tone]}>
@@ -29,10 +24,7 @@ export function Key(props: Props): ReactElement {
     </Figure>
   );
   return (
-    <Touch
-      aria-label={hint ? `${label} ${hint}` : label}
-      {...touch}
-      style={[styles.key, toneFills[tone], style]}>
+    <Touch {...touch} style={[styles.key, toneFills[tone], style]}>
       {icon ? (
         <View style={styles.row}>
           <Icon name={icon} size={size + 2} colour={tones[tone].label} />
@@ -41,14 +33,7 @@ export function Key(props: Props): ReactElement {
       ) : (
         text
       )}
-      {hint !== undefined && (
-        <Figure
-          numberOfLines={1}
-          size={hintSize ?? size * 0.7}
-          style={styles.hint}>
-          {hint}
-        </Figure>
-      )}
+      {children}
     </Touch>
   );
 }
@@ -61,5 +46,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.xs,
   },
-  hint: {color: palette.textMuted, fontFamily: font.bold},
 });

@@ -2,8 +2,8 @@ import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {
   GestureResponderEvent,
+  NativeSyntheticEvent,
   NativeTouchEvent,
-  PointerEvent,
   ViewProps,
 } from 'react-native';
 import {opacity} from 'theme/tokens';
@@ -13,12 +13,14 @@ const SLIP = 28;
 const ACTIVATE = [{name: 'activate'}];
 
 export interface TouchProps extends ViewProps {
-  'aria-label': string;
   /** Gets the input event's own timestamp, where there is one. */
   onAct(eventTimestamp?: number): void;
   /** Acts as the finger lands, not as it lifts. */
   instant?: boolean;
 }
+
+type Latest = Pick<TouchProps, 'onAct' | 'instant'>;
+type Click = NativeSyntheticEvent<{button?: number; detail?: number}>;
 
 /** A device names the field `timestamp`, and a browser `timeStamp`. */
 function timestampOf({nativeEvent}: {nativeEvent: object}): number | undefined {
@@ -26,71 +28,82 @@ function timestampOf({nativeEvent}: {nativeEvent: object}): number | undefined {
   return event.timestamp ?? event.timeStamp;
 }
 
+function inputHandlers(
+  latest: {current: Latest},
+  showPress: (pressed: boolean) => void,
+): object {
+  let landing: NativeTouchEvent | undefined;
+  let frame = 0;
+  let shown = false;
+
+  function land(event: {nativeEvent: object}): void {
+    // A press that ends within its own frame would be drawn for nothing.
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(() => showPress((shown = true)));
+    if (latest.current.instant) {
+      latest.current.onAct(timestampOf(event));
+    }
+  }
+
+  function letGo(): void {
+    landing = undefined;
+    cancelAnimationFrame(frame);
+    if (shown) {
+      showPress((shown = false));
+    }
+  }
+
+  return {
+    onTouchStart(event: GestureResponderEvent): void {
+      event.stopPropagation();
+      [landing] = event.nativeEvent.changedTouches;
+      land(event);
+    },
+    onTouchEnd(event: GestureResponderEvent): void {
+      event.stopPropagation();
+      // A browser would follow with a click on whatever is under the finger by then.
+      event.preventDefault();
+      const from = landing;
+      const [to] = event.nativeEvent.changedTouches;
+      letGo();
+      const slip =
+        from && to && Math.hypot(to.pageX - from.pageX, to.pageY - from.pageY);
+      if (!latest.current.instant && slip !== undefined && slip <= SLIP) {
+        latest.current.onAct();
+      }
+    },
+    onTouchCancel: letGo,
+    onMouseDown: (event: Click) =>
+      event.nativeEvent.button === 0 && land(event),
+    onMouseUp: letGo,
+    onMouseLeave: letGo,
+    // Clicks come from a mouse, and with no `detail` from a keyboard or screen reader.
+    onClick({nativeEvent}: Click): void {
+      if (!latest.current.instant || !nativeEvent.detail) {
+        latest.current.onAct();
+      }
+    },
+    onAccessibilityAction: () => latest.current.onAct(),
+  };
+}
+
 /**
  * A control for screens that do not scroll. It takes raw touches where
  * Pressable takes the single responder, so two fingers can work two controls.
  */
-export function Touch({
-  onAct,
-  instant,
-  style,
-  ...rest
-}: TouchProps): ReactElement {
+export function Touch(props: TouchProps): ReactElement {
+  const {onAct, instant, style, ...rest} = props;
+  const latest = useRef<Latest>({onAct, instant});
+  latest.current = {onAct, instant};
   const [pressed, setPressed] = useState(false);
-  const landing = useRef<NativeTouchEvent | null>(null);
-
-  const land = (event: GestureResponderEvent | PointerEvent): void => {
-    setPressed(true);
-    if (instant) {
-      onAct(timestampOf(event));
-    }
-  };
-  const letGo = (): void => {
-    landing.current = null;
-    setPressed(false);
-  };
-  const lift = (event: GestureResponderEvent): void => {
-    // A browser would follow with a click on whatever is under the finger by then.
-    event.preventDefault();
-    const from = landing.current;
-    const [to] = event.nativeEvent.changedTouches;
-    letGo();
-    if (!instant && from && to) {
-      if (Math.hypot(to.pageX - from.pageX, to.pageY - from.pageY) <= SLIP) {
-        onAct();
-      }
-    }
-  };
-  const withMouse = (event: PointerEvent): boolean =>
-    event.nativeEvent.pointerType !== 'touch';
-  // Clicks come from a mouse, and with no `detail` from a keyboard or screen reader.
-  const clicks = {
-    onClick({nativeEvent}: PointerEvent): void {
-      if (!instant || !nativeEvent.detail) {
-        onAct();
-      }
-    },
-  };
-
+  const [handlers] = useState(() => inputHandlers(latest, setPressed));
   return (
     <View
       accessible
       focusable
       role="button"
       accessibilityActions={ACTIVATE}
-      onAccessibilityAction={() => onAct()}
-      onTouchStart={event => {
-        landing.current = event.nativeEvent.changedTouches[0] ?? null;
-        land(event);
-      }}
-      onTouchEnd={lift}
-      onTouchCancel={letGo}
-      onPointerDown={event =>
-        withMouse(event) && event.nativeEvent.button === 0 && land(event)
-      }
-      onPointerUp={event => withMouse(event) && letGo()}
-      onPointerLeave={event => withMouse(event) && letGo()}
-      {...clicks}
+      {...handlers}
       {...rest}
       style={[styles.control, style, pressed && styles.pressed]}
     />

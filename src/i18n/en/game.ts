@@ -29,14 +29,11 @@ export const gameText = {
   arrowLabel: (team: string | null): string =>
     `Poss. arrow: ${team ?? 'not set'}. Turn`,
   fouls: 'FOULS',
-  teamFouls: (team: string, count: number, bonus: boolean): string =>
-    `${team}: ${plural(count, 'team foul')}${bonus ? ', bonus' : ''}`,
   bonus: 'BONUS',
   timeout: 'Time-out',
   timeoutLabel: (team: string, left: number): string =>
     `${team} time-out, ${left} left`,
-  bench: (team: string, points: number, coach: string): string =>
-    `${team}${coach && `, ${coach}`}, ${plural(points, 'point')}. Bench actions`,
+  benchHint: 'Offers points with no player, bench fouls and adding a player',
   coach: (fouls: number, out: boolean): string =>
     out ? 'Coach OUT' : fouls > 0 ? `Coach ${fouls}` : '',
   tileFouls: (fouls: number, state: FoulState): string =>

@@ -1,5 +1,5 @@
 import {createContext, useContext} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {TARGET} from 'theme/tokens';
 
 export interface Box {
@@ -41,7 +41,15 @@ const teamHeight = (tileRows: number): number =>
 const selfContained = {contain: 'size layout'};
 
 function box(left: number, top: number, width: number, height: number): Box {
-  return {position: 'absolute', left, top, width, height, ...selfContained};
+  const place = {
+    position: 'absolute',
+    left,
+    top,
+    width,
+    height,
+    ...selfContained,
+  } as const;
+  return StyleSheet.create({place}).place;
 }
 
 /** A row's least height, and its share of what is left over. */
@@ -128,7 +136,7 @@ export function boardLayout(width: number, height: number): BoardLayout {
 
 export interface TileGrid {
   /** Where each tile lies below the team's status row. */
-  places: StyleProp<ViewStyle>[];
+  places: Box[];
   numberSize: number;
   foulsSize: number;
 }
@@ -152,7 +160,7 @@ export function tileGrid(layout: BoardLayout, tiles: number): TileGrid {
   const places = Array.from({length: tiles}, (_, at) => {
     const left = (at % columns) * (width + TILE_GAP);
     const top = Math.floor(at / columns) * (height + TILE_GAP);
-    return StyleSheet.create({place: box(left, top, width, height)}).place;
+    return box(left, top, width, height);
   });
   return {
     places,

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
   hidden: {display: 'none'},
   centre: {alignItems: 'center', justifyContent: 'center'},
   muted: {color: palette.textMuted, fontFamily: font.extraBold},
+  hint: {color: palette.textMuted, fontFamily: font.bold},
   leftText: {textAlign: 'left'},
   console: {
     borderRadius: radius.md,

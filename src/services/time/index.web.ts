@@ -12,10 +12,15 @@ export const time: TimeService = {
       setTimeout(task);
       return;
     }
-    // An observer's first report comes in a task of its own, just after the next frame.
+    // An observer first reports just after the next frame, and the message then yields once more.
     const observer = new IntersectionObserver(() => {
       observer.disconnect();
-      task();
+      const {port1, port2} = new MessageChannel();
+      port1.onmessage = () => {
+        port1.close();
+        task();
+      };
+      port2.postMessage(null);
     });
     observer.observe(document.body);
   },

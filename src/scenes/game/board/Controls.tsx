@@ -3,6 +3,7 @@ import {isPeriodOver} from 'core/game/clocks';
 import {shotLengthMs} from 'core/game/commands/timing';
 import type {ShotLength} from 'core/game/commands/types';
 import {undoTarget} from 'core/game/commands/undo';
+import type {Game} from 'core/game/model';
 import {useLiveGame} from 'features/liveClock';
 import {entryText} from 'i18n/en/entries';
 import {gameText} from 'i18n/en/game';
@@ -11,24 +12,31 @@ import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
+import {LiveFigure} from './LiveFigure';
+
+function undoHint(game: Game): string {
+  const entry = undoTarget(game);
+  return entry ? entryText.brief(game, entry) : gameText.undoNothing;
+}
 
 function Undo(): ReactElement {
   const {act} = useBoardActions();
   const {scale} = useLayout();
-  const target = useLiveGame(game => {
-    const entry = undoTarget(game);
-    return entry ? entryText.brief(game, entry) : gameText.undoNothing;
-  });
   return (
     <Key
       icon="undo"
       label={gameText.undo}
-      hint={target}
       size={16 * scale}
       testID="undo"
       style={own.undo}
-      onAct={() => act({type: 'undo'})}
-    />
+      onAct={() => act({type: 'undo'})}>
+      <LiveFigure
+        read={undoHint}
+        size={11 * scale}
+        numberOfLines={1}
+        style={styles.hint}
+      />
+    </Key>
   );
 }
 

@@ -11,6 +11,7 @@ import {StyleSheet, View} from 'react-native';
 import {radius, space} from 'theme/tokens';
 import {teamHeadHeight, useLayout} from '../layout';
 import {useBoardActions} from '../viewModel';
+import {LiveFigure} from './LiveFigure';
 
 const LONG_NAME = 11;
 
@@ -20,7 +21,6 @@ export function TeamHead({team}: {team: Team}): ReactElement {
   const {left: panel, scale} = useLayout();
   const name = useLiveGame(game => teamName(game, team));
   const colour = useLiveGame(game => palette.team[game[`${team}Colour`]]);
-  const points = useLiveGame(game => totalsOf(game)[team].points);
   const coach = useLiveGame(game => {
     const {benchFouls, coachDisqualified} = totalsOf(game)[team];
     return gameText.coach(benchFouls.length, coachDisqualified);
@@ -32,7 +32,7 @@ export function TeamHead({team}: {team: Team}): ReactElement {
   const height = teamHeadHeight(panel);
   return (
     <Touch
-      aria-label={gameText.bench(name, points, coach)}
+      accessibilityHint={gameText.benchHint}
       aria-expanded={chosen}
       testID={`bench-${team}`}
       onAct={() => select({team, playerId: null})}
@@ -50,11 +50,11 @@ export function TeamHead({team}: {team: Team}): ReactElement {
           </Figure>
         )}
       </View>
-      <Figure
+      <LiveFigure
+        read={game => totalsOf(game)[team].points}
         size={Math.floor(Math.min(height / 1.2, panel.width / 4))}
-        testID={`score-${team}`}>
-        {points}
-      </Figure>
+        testID={`score-${team}`}
+      />
     </Touch>
   );
 }

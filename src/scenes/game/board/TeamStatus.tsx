@@ -14,42 +14,46 @@ import {toneFills, toneLabels} from 'theme/tones';
 import {teamStatusHeight, useLayout} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
+import {LiveFigure} from './LiveFigure';
 
 /** More time-outs than this are shown as a number. */
 const MOST_PIPS = 4;
 
-function TeamFouls({team}: {team: Team}): ReactElement {
+function BonusLamp({team}: {team: Team}): ReactElement {
   const {scale} = useLayout();
-  const name = useLiveGame(game => teamName(game, team));
-  const count = useLiveGame(game => teamFouls(game, team));
-  const bonus = useLiveGame(game => isInBonus(game, team));
+  const lit = useLiveGame(game => isInBonus(game, team));
   return (
     <View
-      accessible
-      role="img"
-      aria-label={gameText.teamFouls(name, count, bonus)}
-      style={own.fouls}>
-      <View style={styles.centre}>
-        <Figure size={19 * scale} testID={`team-fouls-${team}`}>
-          {count}
+      testID={`bonus-${team}`}
+      style={[
+        own.lamp,
+        {width: 52 * scale, height: 20 * scale},
+        lit && own.lit,
+      ]}>
+      {lit && (
+        <Figure size={11 * scale} style={toneLabels.red}>
+          {gameText.bonus}
         </Figure>
+      )}
+    </View>
+  );
+}
+
+function TeamFouls({team}: {team: Team}): ReactElement {
+  const {scale} = useLayout();
+  return (
+    <View accessible style={own.fouls}>
+      <View style={styles.centre}>
+        <LiveFigure
+          read={game => teamFouls(game, team)}
+          size={19 * scale}
+          testID={`team-fouls-${team}`}
+        />
         <Figure size={10 * scale} style={styles.muted}>
           {gameText.fouls}
         </Figure>
       </View>
-      <View
-        testID={`bonus-${team}`}
-        style={[
-          own.lamp,
-          {width: 52 * scale, height: 20 * scale},
-          bonus && own.lit,
-        ]}>
-        {bonus && (
-          <Figure size={11 * scale} style={toneLabels.red}>
-            {gameText.bonus}
-          </Figure>
-        )}
-      </View>
+      <BonusLamp team={team} />
     </View>
   );
 }

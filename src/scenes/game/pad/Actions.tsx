@@ -1,3 +1,4 @@
+import {Figure} from 'components/Figure';
 import {Key} from 'components/Key';
 import type {Points} from 'core/game/model';
 import {BENCH_FOULS, EDITION_RULES, type FoulKind} from 'core/rules/editions';
@@ -28,7 +29,7 @@ export const Actions = memo((): ReactElement => {
   const hintOf = (kind: FoulKind): string =>
     bench && kind === 'D' ? gameText.pad.coachOut : FOUL_WORDS[kind].hint;
   const row = [styles.row, styles.fill, {gap}];
-  const hintSize = Math.min(11 * scale, pad.width / 23);
+  const hintSize = Math.floor(Math.min(11 * scale, pad.width / 23));
   return (
     <>
       <View style={row}>
@@ -71,13 +72,14 @@ export const Actions = memo((): ReactElement => {
           <Key
             key={kind}
             label={kind}
-            hint={hintOf(kind)}
             aria-label={`${kind} ${hintOf(kind)}: ${FOUL_WORDS[kind].name}`}
             size={17 * scale}
-            hintSize={hintSize}
             testID={`foul-${kind}`}
-            onAct={() => foul(kind)}
-          />
+            onAct={() => foul(kind)}>
+            <Figure size={hintSize} style={styles.hint}>
+              {hintOf(kind)}
+            </Figure>
+          </Key>
         ))}
       </View>
     </>

@@ -45,7 +45,7 @@ export function Line(props: Message & {children?: ReactNode}): ReactElement {
         size={13 * scale}
         numberOfLines={2}
         testID={testID}
-        style={[own.text, tone && toneLabels[tone]]}>
+        style={tone ? [own.text, toneLabels[tone]] : own.text}>
         {text}
       </Figure>
       {children}

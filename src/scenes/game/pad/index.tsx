@@ -1,18 +1,16 @@
 import {useAppSelector} from 'data/redux/hooks';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useLayout} from '../layout';
 import {Actions} from './Actions';
 import {Offers} from './Offers';
 import {Status} from './Status';
 
-/** Stays mounted and laid out while hidden, so that a tap has only to paint it. */
+/** Stays mounted while hidden, so that a tap only has to show it. */
 function Face(props: {shown: boolean; children: ReactNode}): ReactElement {
   const {pad, gap} = useLayout();
   return (
-    <View
-      aria-hidden={!props.shown}
-      style={[pad, {gap}, !props.shown && own.unseen]}>
+    <View style={[pad, {gap}, !props.shown && own.unseen]}>
       {props.children}
     </View>
   );
@@ -34,10 +32,9 @@ export function Pad(): ReactElement {
   );
 }
 
-// Only a browser knows `visibility`, where it also keeps the keyboard out.
-const unseen = {
-  opacity: 0,
-  pointerEvents: 'none',
-  visibility: 'hidden',
-} as const;
+// Only a browser knows `visibility`, which spares it a layout.
+const unseen = Platform.select<object>({
+  web: {visibility: 'hidden'},
+  default: {display: 'none'},
+});
 const own = StyleSheet.create({unseen});
