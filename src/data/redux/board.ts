@@ -1,4 +1,5 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import type {Stamp} from 'core/game/commands/types';
 import type {Team} from 'core/game/model';
 import {gameStarted, liveChanged, liveCleared} from './live/slice';
 
@@ -27,21 +28,29 @@ export type Sheet =
 export interface BoardState {
   selection: Selection | null;
   sheet: Sheet | null;
+  /** An unsaved note, which play can interrupt without losing it. */
+  note: {text: string; openedAt: Stamp} | null;
 }
 
-const initialState: BoardState = {selection: null, sheet: null};
+const initialState: BoardState = {selection: null, sheet: null, note: null};
 
 export const boardSlice = createSlice({
   name: 'board',
   initialState,
   reducers: {
-    selected: (_, {payload}: PayloadAction<Selection | null>) => ({
+    selected: (state, {payload}: PayloadAction<Selection | null>) => ({
+      ...state,
       selection: payload,
       sheet: null,
     }),
-    sheetShown: (_, {payload}: PayloadAction<Sheet | null>) => ({
+    sheetShown: (state, {payload}: PayloadAction<Sheet | null>) => ({
+      ...state,
       selection: null,
       sheet: payload,
+    }),
+    noteTyped: (state, {payload}: PayloadAction<BoardState['note']>) => ({
+      ...state,
+      note: payload,
     }),
   },
   extraReducers: builder =>
@@ -54,4 +63,4 @@ export const boardSlice = createSlice({
       .addMatcher(isAnyOf(gameStarted, liveCleared), () => initialState),
 });
 
-export const {selected, sheetShown} = boardSlice.actions;
+export const {selected, sheetShown, noteTyped} = boardSlice.actions;

@@ -4,6 +4,7 @@ import type {Command} from 'core/game/commands/types';
 import type {Walkover} from 'core/game/model';
 import {selected, sheetShown} from 'data/redux/board';
 import type {Selection, Sheet} from 'data/redux/board';
+import {finishGame} from 'data/redux/finishGame';
 import {useAppStore} from 'data/redux/hooks';
 import {send} from 'data/redux/live/thunks';
 import {liveGameOf} from 'features/liveClock';
@@ -67,7 +68,7 @@ export function useFinish(): (walkover?: Walkover) => void {
   const navigation = useAppNavigation();
   return walkover => {
     const gameId = liveGameOf(store.getState()).id;
-    store.dispatch(send({type: 'finish', walkover}));
+    store.dispatch(finishGame(walkover));
     navigation.replace('Summary', {gameId});
   };
 }

@@ -2,9 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {FREE_GAMES} from 'core/access/gates';
 import {cardOf, type GameCard} from 'core/game/card';
 import {selectFreeGamesUsed, selectIsPaid} from 'data/redux/access';
+import {finishGame} from 'data/redux/finishGame';
 import {deleteGame} from 'data/redux/games/archive';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
-import {send} from 'data/redux/live/thunks';
 import {useGate} from 'features/access';
 import {useGameCards} from 'features/gameCard/useGameCards';
 import {useAppNavigation} from 'features/navigation/routes';
@@ -65,7 +65,7 @@ export function useHome(): HomeModel {
       if (question?.kind === 'delete') {
         dispatch(deleteGame(question.card.id));
       } else if (question) {
-        dispatch(send({type: 'finish'}));
+        dispatch(finishGame());
         openSummary(question.card);
       }
     },

@@ -2,7 +2,8 @@ import {Field} from 'components/Field';
 import {Text} from 'components/Text';
 import {readClocks} from 'core/game/clocks';
 import type {Refusal} from 'core/game/commands/types';
-import {useAppStore, useServices} from 'data/redux/hooks';
+import {noteTyped} from 'data/redux/board';
+import {useAppSelector, useAppStore, useServices} from 'data/redux/hooks';
 import {send} from 'data/redux/live/thunks';
 import {liveGameOf, useLiveGame} from 'features/liveClock';
 import {commonText} from 'i18n/en/common';
@@ -13,22 +14,22 @@ import {useState, type ReactElement} from 'react';
 import {useBoardActions} from '../viewModel';
 import {Sheet} from './Sheet';
 
-interface Props {
-  note: string;
-  setNote(note: string): void;
-}
-
-export function NoteSheet({note, setNote}: Props): ReactElement {
+export function NoteSheet(): ReactElement {
   const store = useAppStore();
   const {time} = useServices();
   const {closeSheet} = useBoardActions();
+  const draft = useAppSelector(state => state.board.note);
+  const note = draft?.text ?? '';
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [openedAt] = useState(() => {
     const game = liveGameOf(store.getState());
     const {gameMs} = readClocks(game, time.read().mono);
-    return {period: game.currentPeriod, gameClockMs: gameMs};
+    return draft?.openedAt ?? {period: game.currentPeriod, gameClockMs: gameMs};
   });
   const stamp = useLiveGame(game => entryText.stamp(game, openedAt));
+
+  const setNote = (text: string): unknown =>
+    store.dispatch(noteTyped(text ? {text, openedAt} : null));
 
   function save(): void {
     const refused = store.dispatch(send({type: 'incident', note, openedAt}));

@@ -1,5 +1,5 @@
 import {useAppSelector} from 'data/redux/hooks';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ClocksSheet} from './ClocksSheet';
 import {EndGameSheet, EndPeriodSheet} from './EndSheets';
 import {LogSheet} from './LogSheet';
@@ -10,8 +10,6 @@ import {TakeoverSheet} from './TakeoverSheet';
 
 export function Sheets(): ReactElement | null {
   const sheet = useAppSelector(state => state.board.sheet);
-  // Kept here, so that play can interrupt a note without losing it.
-  const [note, setNote] = useState('');
   switch (sheet?.name) {
     case 'menu':
       return <MenuSheet />;
@@ -20,7 +18,7 @@ export function Sheets(): ReactElement | null {
     case 'clocks':
       return <ClocksSheet />;
     case 'note':
-      return <NoteSheet note={note} setNote={setNote} />;
+      return <NoteSheet />;
     case 'takeover':
       return <TakeoverSheet />;
     case 'players':
