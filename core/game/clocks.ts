@@ -33,7 +33,7 @@ export function isPeriodOver(clocks: Clocks): boolean {
   return clocks.gameClockMs <= 0;
 }
 
-export function hasShotClock(game: Game): boolean {
+export function hasShotClock(game: Pick<Game, 'profileSnapshot'>): boolean {
   return game.profileSnapshot.shotClockFull > 0;
 }
 

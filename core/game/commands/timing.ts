@@ -19,7 +19,10 @@ const BOUNCE_MS = 150;
 const LATE_STOP_MS = 1000;
 const PLAY_ON_MS = 5000;
 
-export function shotLengthMs(game: Game, length: ShotLength): number {
+export function shotLengthMs(
+  game: Pick<Game, 'profileSnapshot'>,
+  length: ShotLength,
+): number {
   const {shotClockFull, shotClockShort} = game.profileSnapshot;
   return (length === 'full' ? shotClockFull : shotClockShort) * 1000;
 }

@@ -16,6 +16,8 @@ function styleFor(size: number): TextStyle {
         fontSize: size,
         lineHeight: Math.round(size * 1.2),
         textAlign: 'center',
+        // A browser gives each positioned element a paint layer of its own.
+        position: 'static',
       },
     }).figure;
   bySize.set(size, style);

@@ -49,7 +49,14 @@ export function persisted<State extends object, Shape extends z.ZodRawShape>(
     },
   };
   const typed = config as PersistConfig<State>;
-  return persistReducer(typed, reducer) as unknown as Reducer<State>;
+  const storing = persistReducer(typed, reducer) as unknown as Reducer<State>;
+  // redux-persist copies a slice for every action, also those that mean nothing to it.
+  return (state, action) =>
+    state &&
+    !action.type.startsWith('persist/') &&
+    reducer(state, action) === state
+      ? state
+      : storing(state, action);
 }
 
 /** Reads every stored slice, and from then on saves each change just after its frame. */

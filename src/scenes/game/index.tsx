@@ -1,7 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {ToastSlot} from 'components/Toast';
 import {useAppSelector} from 'data/redux/hooks';
-import {useLiveGame} from 'features/liveClock';
 import {useMemo, type ReactElement} from 'react';
 import {ScrollView, StatusBar, View} from 'react-native';
 import {useWindowFit} from 'theme/useWindowFit';
@@ -11,6 +10,7 @@ import {CountdownBar} from './board/CountdownBar';
 import {CueFlash} from './board/CueFlash';
 import {HeaderStrip} from './board/HeaderStrip';
 import {TeamPanel} from './board/TeamPanel';
+import {FixturesContext, useLiveFixtures} from './fixtures';
 import {boardLayout, LayoutContext} from './layout';
 import {Pad} from './pad';
 import {Sheets} from './sheets';
@@ -23,7 +23,8 @@ const TALL_ENOUGH = 680;
 function Board(): ReactElement {
   const {width, height, insets} = useWindowFit();
   const layout = useMemo(() => boardLayout(width, height), [width, height]);
-  const swapped = useLiveGame(game => game.sidesSwapped);
+  const fixtures = useLiveFixtures();
+  const swapped = fixtures.sidesSwapped;
   const focused = useIsFocused();
   const scrolls = layout.height > Math.ceil(height);
   const safeArea = {
@@ -48,19 +49,21 @@ function Board(): ReactElement {
   );
   return (
     <LayoutContext value={layout}>
-      <View style={[styles.ground, safeArea]}>
-        {focused && (
-          <StatusBar
-            hidden={height + insets.top + insets.bottom < TALL_ENOUGH}
-          />
-        )}
-        {scrolls ? (
-          <ScrollView keyboardShouldPersistTaps="handled">{board}</ScrollView>
-        ) : (
-          board
-        )}
-        <CueFlash />
-      </View>
+      <FixturesContext value={fixtures}>
+        <View style={[styles.ground, safeArea]}>
+          {focused && (
+            <StatusBar
+              hidden={height + insets.top + insets.bottom < TALL_ENOUGH}
+            />
+          )}
+          {scrolls ? (
+            <ScrollView keyboardShouldPersistTaps="handled">{board}</ScrollView>
+          ) : (
+            board
+          )}
+          <CueFlash />
+        </View>
+      </FixturesContext>
     </LayoutContext>
   );
 }

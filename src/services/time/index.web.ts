@@ -4,24 +4,22 @@ import type {TimeService} from './types';
 const monoAt = (pageTime: number): number =>
   Math.round(performance.timeOrigin + pageTime);
 
+/** A hidden page draws no frames, and a visible one tells an observer just after the next. */
+function afterFrame(task: () => void): void {
+  if (document.hidden) {
+    setTimeout(task);
+    return;
+  }
+  const observer = new IntersectionObserver(() => {
+    observer.disconnect();
+    task();
+  });
+  observer.observe(document.body);
+}
+
 export const time: TimeService = {
   read: () => ({mono: monoAt(performance.now()), wall: Date.now(), boot: null}),
   touchedAt: timestamp => monoAt(Math.min(timestamp, performance.now())),
-  defer(task) {
-    if (document.hidden) {
-      setTimeout(task);
-      return;
-    }
-    // An observer first reports just after the next frame, and the message then yields once more.
-    const observer = new IntersectionObserver(() => {
-      observer.disconnect();
-      const {port1, port2} = new MessageChannel();
-      port1.onmessage = () => {
-        port1.close();
-        task();
-      };
-      port2.postMessage(null);
-    });
-    observer.observe(document.body);
-  },
+  // Two frames on, the one that draws a tap has surely reached the screen.
+  defer: task => afterFrame(() => afterFrame(task)),
 };

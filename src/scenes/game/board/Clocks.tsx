@@ -9,6 +9,7 @@ import {gameText} from 'i18n/en/game';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from 'theme/tokens';
+import {useFixtures} from '../fixtures';
 import {useLayout} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
@@ -66,7 +67,7 @@ function ShotClock({size, width}: {size: number; width: number}): ReactElement {
 
 export function Clocks(): ReactElement {
   const {clocks, gap} = useLayout();
-  const both = useLiveGame(hasShotClock);
+  const both = hasShotClock(useFixtures());
   const gameWidth = clocks.width * (both ? GAME_SHARE : 1);
   const shotWidth = clocks.width - gameWidth - gap;
   const size = Math.floor(

@@ -9,6 +9,7 @@ import {entryText} from 'i18n/en/entries';
 import {gameText} from 'i18n/en/game';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useFixtures} from '../fixtures';
 import {useLayout} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
@@ -43,7 +44,7 @@ function Undo(): ReactElement {
 function Reset({length}: {length: ShotLength}): ReactElement | null {
   const {act} = useBoardActions();
   const {scale} = useLayout();
-  const seconds = useLiveGame(game => shotLengthMs(game, length) / 1000);
+  const seconds = shotLengthMs(useFixtures(), length) / 1000;
   return seconds > 0 ? (
     <Key
       instant

@@ -2,15 +2,13 @@ import {palette} from 'configuration/palette';
 import {hasShotClock, readClocks} from 'core/game/clocks';
 import type {Game} from 'core/game/model';
 import {periodLengthMs} from 'core/rules/periods';
-import {useLiveGame, useTimed} from 'features/liveClock';
+import {useTimed} from 'features/liveClock';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useFixtures} from '../fixtures';
 import {useLayout} from '../layout';
 
 const PERIOD_SEGMENTS = 20;
-
-const segmentsOf = (game: Game): number =>
-  game.profileSnapshot.shotClockFull || PERIOD_SEGMENTS;
 
 const secondsLeft = (game: Game, now: number): number => {
   const {gameMs, shotMs} = readClocks(game, now);
@@ -42,7 +40,7 @@ const Dividers = memo(({count}: {count: number}) => (
 
 export function CountdownBar(): ReactElement {
   const {bar} = useLayout();
-  const count = useLiveGame(segmentsOf);
+  const count = useFixtures().profileSnapshot.shotClockFull || PERIOD_SEGMENTS;
   const lit = Math.min(count, useTimed(litSegments));
   const colour = own[useTimed(urgency)];
   return (

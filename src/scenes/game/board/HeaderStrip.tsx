@@ -12,6 +12,7 @@ import {gameText} from 'i18n/en/game';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, TARGET} from 'theme/tokens';
+import {useFixtures} from '../fixtures';
 import {useLayout} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
@@ -41,8 +42,9 @@ function SheetOpener({sheet, icon, testID}: OpenerProps): ReactElement {
 function Arrow(): ReactElement {
   const {act} = useBoardActions();
   const team = useLiveGame(game => totalsOf(game).arrow);
-  const name = useLiveGame(game => team && teamName(game, team));
-  const onLeft = useLiveGame(game => (game.sidesSwapped ? 'away' : 'home'));
+  const fixtures = useFixtures();
+  const name = team && teamName(fixtures, team);
+  const onLeft = fixtures.sidesSwapped ? 'away' : 'home';
   const pointing = team === onLeft ? 'arrow-left-bold' : 'arrow-right-bold';
   return (
     <Touch

@@ -9,6 +9,7 @@ import {gameText} from 'i18n/en/game';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, space} from 'theme/tokens';
+import {useFixtures} from '../fixtures';
 import {teamHeadHeight, useLayout} from '../layout';
 import {useBoardActions} from '../viewModel';
 import {LiveFigure} from './LiveFigure';
@@ -19,8 +20,8 @@ const LONG_NAME = 11;
 export function TeamHead({team}: {team: Team}): ReactElement {
   const {select} = useBoardActions();
   const {left: panel, scale} = useLayout();
-  const name = useLiveGame(game => teamName(game, team));
-  const colour = useLiveGame(game => palette.team[game[`${team}Colour`]]);
+  const name = teamName(useFixtures(), team);
+  const colour = palette.team[useFixtures()[`${team}Colour`]];
   const coach = useLiveGame(game => {
     const {benchFouls, coachDisqualified} = totalsOf(game)[team];
     return gameText.coach(benchFouls.length, coachDisqualified);

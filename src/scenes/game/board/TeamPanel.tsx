@@ -6,11 +6,11 @@ import {MAX_PLAYERS} from 'core/game/limits';
 import {teamName, TEAMS, type Team} from 'core/game/model';
 import {rosterOf} from 'core/game/standing';
 import {useAppSelector} from 'data/redux/hooks';
-import {useLiveGame} from 'features/liveClock';
 import {gameText} from 'i18n/en/game';
 import {memo, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius} from 'theme/tokens';
+import {useFixtures} from '../fixtures';
 import {tileGrid, useLayout, type Box} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
@@ -21,8 +21,8 @@ import {TeamStatus} from './TeamStatus';
 const Contents = memo(({team}: {team: Team}): ReactElement => {
   const layout = useLayout();
   const {toggleSheet} = useBoardActions();
-  const name = useLiveGame(game => teamName(game, team));
-  const players = useLiveGame(game => game.players);
+  const name = teamName(useFixtures(), team);
+  const {players} = useFixtures();
   const roster = rosterOf({players}, team);
   // Both teams share one grid, which keeps a place for adding a player.
   const longest = Math.max(...TEAMS.map(of => rosterOf({players}, of).length));

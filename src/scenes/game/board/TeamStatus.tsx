@@ -11,6 +11,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius, space} from 'theme/tokens';
 import {toneFills, toneLabels} from 'theme/tones';
+import {useFixtures} from '../fixtures';
 import {teamStatusHeight, useLayout} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
@@ -61,7 +62,7 @@ function TeamFouls({team}: {team: Team}): ReactElement {
 function TimeoutButton({team}: {team: Team}): ReactElement {
   const {act} = useBoardActions();
   const {scale} = useLayout();
-  const name = useLiveGame(game => teamName(game, team));
+  const name = teamName(useFixtures(), team);
   const allowed = useLiveGame(
     game => timeoutAllowance(game.profileSnapshot, game.currentPeriod).count,
   );

@@ -3,11 +3,11 @@ import {Key} from 'components/Key';
 import type {Points} from 'core/game/model';
 import {BENCH_FOULS, EDITION_RULES, type FoulKind} from 'core/rules/editions';
 import {useAppSelector} from 'data/redux/hooks';
-import {useLiveGame} from 'features/liveClock';
 import {FOUL_WORDS} from 'i18n/en/entries';
 import {gameText} from 'i18n/en/game';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {useFixtures} from '../fixtures';
 import {useLayout} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
@@ -17,7 +17,7 @@ const POINTS: Points[] = [1, 2, 3];
 export const Actions = memo((): ReactElement => {
   const {actOnSelection, toggleSheet} = useBoardActions();
   const {gap, scale, pad} = useLayout();
-  const edition = useLiveGame(game => game.profileSnapshot.edition);
+  const {edition} = useFixtures().profileSnapshot;
   const bench = useAppSelector(({board: {selection}}) =>
     selection?.playerId === null ? selection.team : null,
   );
