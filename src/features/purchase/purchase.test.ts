@@ -176,3 +176,16 @@ test('the store shows no sheet during a game', async () => {
   await user.tap('purchase').tap('restore').wait();
   expect([...user.callsTo('purchase'), ...user.callsTo('restore')]).toEqual([]);
 });
+
+test('a store that gets ready too late shows no sheet, over a game or anything else', async () => {
+  const user = await customer();
+  user.preparingMs = 2 * PATIENCE_MS;
+  await user.tap('purchase').wait(PATIENCE_MS);
+  expect(progress(user)).toEqual({request: null, setback: 'unreachable'});
+  await user.startGame().wait(3 * PATIENCE_MS);
+  expect(user.callsTo('purchase')).toEqual([]);
+
+  user.preparingMs = PATIENCE_MS - 1000;
+  await user.finishGame().tap('purchase').wait(PATIENCE_MS);
+  expect(user.paid).toBe(true);
+});

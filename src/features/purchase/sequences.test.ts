@@ -1,4 +1,5 @@
 import {deleteGame} from 'data/redux/games/archive';
+import {PATIENCE_MS} from 'data/redux/purchase/thunks';
 import fc from 'fast-check';
 import {customer, DAY} from './testing/customer';
 
@@ -48,6 +49,8 @@ const STEPS = {
     Object.assign(shop.account, {needsRestore: n % 2 === 0, online: false}),
   fullDisk: (user, n) => (user.diskIsFull = n % 3 === 0),
   slowStore: (user, n) => (user.latencyMs = n),
+  slowConnection: (user, n) => (user.preparingMs = (n % 2) * 1.5 * PATIENCE_MS),
+  losePatience: user => user.wait(PATIENCE_MS),
 };
 
 const sequences = fc.array(

@@ -20,9 +20,10 @@ function toAnswer(owned: Awaited<ReturnType<Spec['owned']>>): StoreAnswer {
 export const billing: Billing = {
   store,
   price: () => NativeBilling.price(PRODUCT_ID),
+  prepare: () => NativeBilling.prepare(PRODUCT_ID),
 
   async purchase() {
-    const purchases = await NativeBilling.purchase(PRODUCT_ID);
+    const purchases = await NativeBilling.purchase();
     // This lists what was just bought, not all that is owned.
     return toAnswer({purchases, online: false});
   },

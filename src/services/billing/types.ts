@@ -11,6 +11,9 @@ const FAILURES = [
 ] as const;
 export type BillingFailure = (typeof FAILURES)[number];
 
+export const refusal = (code: BillingFailure): Error =>
+  Object.assign(new Error(code), {code});
+
 /** The reason in a rejection's `code`. */
 export function failureOf(error: unknown): BillingFailure {
   const code = (error as {code?: unknown} | null)?.code;
@@ -22,7 +25,9 @@ export interface Billing {
   store: Receipt['store'];
   /** As the store writes it for this user. */
   price(): Promise<string>;
-  /** Shows the store's sheet. */
+  /** Does the slow part of a purchase, and shows nothing: connects and finds the product. */
+  prepare(): Promise<void>;
+  /** Shows the store's sheet for what `prepare` found. */
   purchase(): Promise<StoreAnswer>;
   /** May ask the user to sign in, so call it only on their request. */
   restore(): Promise<StoreAnswer>;

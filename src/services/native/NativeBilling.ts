@@ -26,8 +26,10 @@ type Owned = {
 export interface Spec extends TurboModule {
   /** As the store writes it for this user. */
   price(productId: string): Promise<string>;
-  /** Shows the store's sheet. */
-  purchase(productId: string): Promise<Purchase[]>;
+  /** Connects and finds the product, and shows nothing. */
+  prepare(productId: string): Promise<void>;
+  /** Shows the store's sheet for what `prepare` found. */
+  purchase(): Promise<Purchase[]>;
   owned(productId: string): Promise<Owned>;
   /** Brings the device's records up to date, and may ask the user to sign in. */
   restore(): Promise<void>;

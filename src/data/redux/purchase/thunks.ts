@@ -3,7 +3,7 @@ import {
   reconcile,
   type StoreAnswer,
 } from 'core/access/entitlement';
-import {failureOf} from 'services/billing/types';
+import {failureOf, refusal} from 'services/billing/types';
 import {entitlementChanged, selectVerdict} from '../access';
 import type {AppThunk} from '../store';
 import {
@@ -55,10 +55,17 @@ function setbackIn(answer: StoreAnswer, request: StoreRequest): Setback {
 }
 
 const attempt =
-  (request: StoreRequest): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  (request: StoreRequest, overdue: Promise<void>): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {billing}) => {
     let setback: Setback;
     try {
+      if (request === 'purchase') {
+        // Once the screen is free a game can start, so a sheet that is not ready by then is never shown.
+        await Promise.race([
+          billing.prepare(),
+          overdue.then(() => Promise.reject(refusal('unreachable'))),
+        ]);
+      }
       setback = setbackIn(await dispatch(consultStore(request)), request);
     } catch (error) {
       setback = failureOf(error);
@@ -84,12 +91,11 @@ export const requestFromStore =
     }
     dispatch(requestChanged(request));
     dispatch(setbackChanged(null));
-    await new Promise<void>(resolve => {
-      const timer = setTimeout(resolve, PATIENCE_MS);
-      void dispatch(attempt(request)).then(() => {
-        clearTimeout(timer);
-        resolve();
-      });
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const overdue = new Promise<void>(resolve => {
+      timer = setTimeout(resolve, PATIENCE_MS);
     });
+    await Promise.race([dispatch(attempt(request, overdue)), overdue]);
+    clearTimeout(timer);
     dispatch(requestChanged(null));
   };

@@ -15,6 +15,8 @@ export class Customer extends Device {
   app: any;
   /** How long a call takes on its way to the store, and again on its way back. */
   latencyMs = 50;
+  /** How long the store takes to connect and find the product. */
+  preparingMs = 0;
   diskIsFull = false;
   /** Each call as it reached the store, with how things stood on the phone. */
   calls: {name: string; gameIsLive: boolean; paidOnDisk: boolean}[] = [];
@@ -72,6 +74,7 @@ export class Customer extends Device {
             this.slow(name),
           ]),
         ),
+        prepare: async () => this.preparingMs && pause(this.preparingMs),
         onChange: listener =>
           (this.stopListening = this.shop.onChange(listener)),
       },
