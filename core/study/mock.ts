@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {deviceTimeSchema, elapsedSince, type DeviceTime} from '../game/resume';
 import {EDITIONS, type Edition} from '../rules/editions';
 import {questionIdSchema, TOPICS} from './article';
 import {openIds, type Chapter} from './catalogue';
@@ -23,9 +24,14 @@ export const runningMockSchema = z
   .object({
     id: z.string().min(1),
     edition: z.enum(EDITIONS),
-    /** Wall time, which alone outlasts a restart of the phone. */
+    /** By the exam's own clock, which starts as the device's and ignores later changes of its date. */
     startedAt: whole,
     deadline: whole,
+    /** The exam's clock and the device's, when they were last read together. */
+    lastRead: z
+      .object({exam: z.number(), device: deviceTimeSchema})
+      .nullable()
+      .default(null),
     passMark: mockSettingsSchema.shape.passMark,
     items: z.array(mockItemSchema).min(1),
     position: whole,
@@ -79,10 +85,26 @@ export function startMock(
     edition,
     startedAt: now,
     deadline: now + settings.minutes * 60_000,
+    lastRead: null,
     passMark: settings.passMark,
     items: draw(chapters, fullBank, settings.count, id),
     position: 0,
   };
+}
+
+/** The `now` that the functions below take. */
+export function examTime({lastRead}: RunningMock, device: DeviceTime): number {
+  return lastRead
+    ? lastRead.exam + elapsedSince(lastRead.device, device)
+    : device.wall;
+}
+
+/** Notes the time used so far, which no reboot can then give back. */
+export function withTimeRead(
+  mock: RunningMock,
+  device: DeviceTime,
+): RunningMock {
+  return {...mock, lastRead: {exam: examTime(mock, device), device}};
 }
 
 export function timeLeftMs(mock: RunningMock, now: number): number {

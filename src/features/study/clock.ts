@@ -1,12 +1,13 @@
+import type {DeviceTime} from 'core/game/resume';
 import {localDay, type Day} from 'core/study/days';
-import {timeLeftMs} from 'core/study/mock';
+import {examTime, timeLeftMs} from 'core/study/mock';
 import {useAppDispatch, useAppSelector, useServices} from 'data/redux/hooks';
-import {finishMock} from 'data/redux/study/thunks';
+import {finishMock, markMockTime} from 'data/redux/study/thunks';
 import {useCallback, useEffect, useSyncExternalStore} from 'react';
 
 /** Redraws only when the reading changes. Timers stop in the background, so it also reads on return. */
 function useReading<Reading extends string | number | null>(
-  read: (wall: number) => Reading,
+  read: (now: DeviceTime) => Reading,
   everyMs: number,
 ): Reading {
   const {time, lifecycle} = useServices();
@@ -21,14 +22,14 @@ function useReading<Reading extends string | number | null>(
     },
     [lifecycle, everyMs],
   );
-  return useSyncExternalStore(subscribe, () => read(time.read().wall));
+  return useSyncExternalStore(subscribe, () => read(time.read()));
 }
 
 const SLOW_MS = 30_000;
 const QUICK_MS = 250;
 
 export function useToday(): Day {
-  return useReading(localDay, SLOW_MS);
+  return useReading(({wall}) => localDay(wall), SLOW_MS);
 }
 
 /** The running mock's seconds, or null. It submits the mock when they run out. */
@@ -36,9 +37,11 @@ export function useMockCountdown(): number | null {
   const dispatch = useAppDispatch();
   const running = useAppSelector(state => state.study.mock.running);
   const seconds = useReading(
-    wall => running && Math.ceil(timeLeftMs(running, wall) / 1000),
+    now =>
+      running && Math.ceil(timeLeftMs(running, examTime(running, now)) / 1000),
     running ? QUICK_MS : SLOW_MS,
   );
+  useEffect(() => dispatch(markMockTime()), [dispatch]);
   useEffect(() => {
     if (seconds === 0) {
       dispatch(finishMock());

@@ -3,7 +3,7 @@ import type {CommandType} from 'core/game/commands/types';
 import type {Cue} from 'core/game/cues';
 import type {Game} from 'core/game/model';
 import {packedGameSchema, packGame} from 'core/game/packing';
-import type {DeviceTime} from 'core/game/resume';
+import {deviceTimeSchema, type DeviceTime} from 'core/game/resume';
 import type {Vault} from 'services/storage/vault';
 import * as z from 'zod';
 import {persisted} from '../persisted';
@@ -48,9 +48,7 @@ const reducer: Reducer<LiveState> = (state = NO_GAME, action) => {
 
 const storedSchema = z.object({
   game: packedGameSchema.nullable(),
-  changedAt: z
-    .object({mono: z.number(), wall: z.number(), boot: z.number().nullable()})
-    .nullable(),
+  changedAt: deviceTimeSchema.nullable(),
   clocksUnsure: z.boolean(),
 });
 

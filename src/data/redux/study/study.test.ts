@@ -7,6 +7,7 @@ import {
   finishMock,
   giveAnswer,
   loadAttempt,
+  markMockTime,
   moveMock,
 } from './thunks';
 
@@ -63,6 +64,54 @@ test('a mock found days after its deadline is dated by the deadline, once', asyn
     score: 0,
     timedOut: true,
     durationSec: 1800,
+  });
+});
+
+describe('changing the date of the phone', () => {
+  const HOUR_MS = 3_600_000;
+  const flag = () => moveMock({type: 'flag'});
+  async function secondsUsed(store) {
+    const {id} = store.getState().study.mock.running;
+    store.dispatch(finishMock());
+    return (await store.dispatch(loadAttempt(id))).durationSec;
+  }
+
+  test.each([
+    ['back', 'counts its boots', -HOUR_MS, 1],
+    ['back', 'does not', -HOUR_MS, null],
+    ['forward', 'counts its boots', HOUR_MS, 1],
+  ])(
+    '%s leaves the time of a mock alone, if it %s',
+    async (_, __, ms, boot) => {
+      const device = Object.assign(new Device(), {boot});
+      let store = await device.launch();
+      store.dispatch(begin());
+      device.sleep(600);
+      device.offsets.wall += ms;
+      store.dispatch(flag());
+      store = await restart(device);
+      device.sleep(300);
+      expect(await secondsUsed(store)).toBe(900);
+    },
+  );
+
+  test.each([
+    [0, 960],
+    [-HOUR_MS, 660],
+  ])('by %d ms over a reboot leaves %d s used', async (ms, used) => {
+    const device = new Device();
+    let store = await device.launch();
+    store.dispatch(begin());
+    device.sleep(600);
+    store.dispatch(flag());
+    await settle();
+    device.sleep(300);
+    device.boot = 2;
+    device.offsets = {mono: -Date.now(), wall: device.offsets.wall + ms};
+    store = await restart(device);
+    store.dispatch(markMockTime());
+    device.sleep(60);
+    expect(await secondsUsed(store)).toBe(used);
   });
 });
 

@@ -9,7 +9,13 @@ import {
 import type {Answer} from 'core/study/card';
 import type {Chapter} from 'core/study/catalogue';
 import {localDay} from 'core/study/days';
-import {moveInMock, startMock, type MockMove} from 'core/study/mock';
+import {
+  examTime,
+  moveInMock,
+  startMock,
+  withTimeRead,
+  type MockMove,
+} from 'core/study/mock';
 import type {MockSettings} from 'core/study/mockSettings';
 import {selectIsPaid} from '../access';
 import type {AppThunk} from '../store';
@@ -31,7 +37,8 @@ export const beginMock =
     if (!getState().study.mock.running) {
       const fullBank = selectIsPaid(getState());
       const order = {id: nanoid(), edition, chapters, fullBank, settings};
-      const running = startMock(order, time.read().wall);
+      const now = time.read();
+      const running = withTimeRead(startMock(order, now.wall), now);
       dispatch(mockStarted({running, settings}));
     }
   };
@@ -41,7 +48,19 @@ export const moveMock =
   (dispatch, getState, {time}) => {
     const {running} = getState().study.mock;
     if (running) {
-      dispatch(mockMoved(moveInMock(running, move, time.read().wall)));
+      const now = time.read();
+      const moved = moveInMock(running, move, examTime(running, now));
+      dispatch(mockMoved(withTimeRead(moved, now)));
+    }
+  };
+
+/** After a reboot, the exam's clock runs by the new monotonic time from here on. */
+export const markMockTime =
+  (): AppThunk =>
+  (dispatch, getState, {time}) => {
+    const {running} = getState().study.mock;
+    if (running) {
+      dispatch(mockMoved(withTimeRead(running, time.read())));
     }
   };
 
@@ -53,15 +72,16 @@ export const finishMock =
       return;
     }
     const {edition, deadline} = mock.running;
-    const endedAt = Math.min(time.read().wall, deadline);
-    const attempt = submitMock(mock.running, endedAt);
+    const now = time.read();
+    const examNow = examTime(mock.running, now);
+    const attempt = submitMock(mock.running, examNow);
     const pushedOut = attempts[edition].at(-MAX_ATTEMPTS);
     if (pushedOut) {
       vault.remove(attemptKey(pushedOut.id));
     }
     vault.write(attemptKey(attempt.id), JSON.stringify(attempt));
     const answers = answersOf(attempt);
-    const today = localDay(endedAt);
+    const today = localDay(now.wall - Math.max(0, examNow - deadline));
     dispatch(answersGiven({edition, answers, today, inPractice: false}));
     dispatch(mockSubmitted(attempt));
   };
