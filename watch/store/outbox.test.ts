@@ -67,6 +67,16 @@ test('a game that cloud sync brought first is acknowledged and left alone', asyn
   );
 });
 
+test('a game that cloud sync brought first stays deleted', async () => {
+  const pair = await new Pair().restart();
+  const id = await pair.finishGame();
+  const game = await pair.watch.store.dispatch(loadGame(id));
+  pair.phone.store.dispatch(saveGame(game, 'sync'));
+  pair.phone.store.dispatch(deleteGame(id));
+  await pair.meet();
+  expect([pair.phone.gameIds, pair.watch.gameIds]).toEqual([[], []]);
+});
+
 test('the watch keeps a game until it is on the disk of the phone', async () => {
   const pair = await new Pair().restart();
   const id = await pair.finishGame();

@@ -1,3 +1,4 @@
+import {recordKey} from 'core/sync/change';
 import {
   GAME_PATH,
   MAX_TRANSFER_LENGTH,
@@ -5,7 +6,7 @@ import {
   type Receipt,
 } from 'core/watch/transfer';
 import {saveGame} from 'data/redux/games/archive';
-import type {GameThunk} from 'data/redux/gameStore';
+import type {AppThunk} from 'data/redux/store';
 import {unseal} from 'services/storage/envelope';
 import type {WatchLink} from 'services/watchLink/types';
 import * as z from 'zod';
@@ -15,7 +16,7 @@ const importedKey = (id: string): string => `watchImport/${id}`;
 
 /** Stores a game from the link unless it ever has been. Null if there is no answer to give yet. */
 export const importGame =
-  (link: WatchLink, id: string): GameThunk<Promise<Receipt | null>> =>
+  (link: WatchLink, id: string): AppThunk<Promise<Receipt | null>> =>
   async (dispatch, getState, {vault}) => {
     const {status} = await vault.read(importedKey(id), z.literal(true));
     if (status === 'unreadable') {
@@ -33,8 +34,10 @@ export const importGame =
       if (transfer.status !== 'ok') {
         return transfer.status;
       }
-      // Cloud sync may have brought it first, with names added since.
-      if (!getState().games.index.some(listed => listed.id === id)) {
+      // Cloud sync may have brought it first, and it may have been corrected or deleted since.
+      const {games, revisions} = getState();
+      const deleted = revisions.byKey[recordKey({kind: 'game', id})]?.deleted;
+      if (!deleted && !games.index.some(listed => listed.id === id)) {
         dispatch(saveGame(transfer.value));
       }
     }

@@ -83,7 +83,7 @@ export function stampEdits(
       const updatedAt = edit.updatedAt ?? nextStamp(before, time.read());
       store.dispatch(revised({...edit, updatedAt}));
       if (previous && updatedAt <= before) {
-        // As when the watch delivers a game that another phone has since deleted.
+        // As when the watch delivers a game whose newer copy was lost here.
         store.dispatch(fullPullNeeded());
       }
     }
