@@ -3,7 +3,7 @@ import {isPeriodOver} from './clocks';
 import {shownSeconds} from './clockText';
 import {MAX_PERIOD} from './limits';
 import {opponent, type Game, type Player, type Team} from './model';
-import {playerTotals, totalsOf} from './totals';
+import {inPlayingOrder, playerTotals, totalsOf} from './totals';
 
 export type Score = Record<Team, number>;
 
@@ -13,6 +13,36 @@ export function periodScore(game: Game, period: number): Score {
     home: home.pointsByPeriod[period - 1] ?? 0,
     away: away.pointsByPeriod[period - 1] ?? 0,
   };
+}
+
+/** The last period that has to be shown for the entries to add up. */
+export function lastRecordedPeriod({events, currentPeriod}: Game): number {
+  return events.reduce(
+    (last, {period, undone}) => (undone ? last : Math.max(last, period)),
+    currentPeriod,
+  );
+}
+
+/**
+ * A finished game with its clock where play ended. Sync can join one device's
+ * ending with another's entries from a later period.
+ */
+export function caughtUp(game: Game): Game {
+  if (game.status !== 'finished') {
+    return game;
+  }
+  const later = game.events.filter(
+    ({period, undone}) => !undone && period > game.currentPeriod,
+  );
+  // A foul in a break counts in a period that may never have begun.
+  const reached = later.filter(({type}) => type !== 'foul');
+  const last = later
+    .filter(entry => reached.some(({period}) => period === entry.period))
+    .sort(inPlayingOrder)
+    .at(-1);
+  return last
+    ? {...game, currentPeriod: last.period, gameClockMs: last.gameClockMs}
+    : game;
 }
 
 /** The result, which a forfeit or a default may set apart from the points scored. */

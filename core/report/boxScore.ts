@@ -6,7 +6,7 @@ import {
   type Player,
   type Team,
 } from '../game/model';
-import {finalScore, rosterOf} from '../game/standing';
+import {finalScore, lastRecordedPeriod, rosterOf} from '../game/standing';
 import {
   inPlayingOrder,
   playerTotals,
@@ -58,7 +58,10 @@ export function teamBox(game: Game, team: Team): TeamBox {
 function periodsOf(game: Game, standing: GameEvent[]): BoxScore['periods'] {
   const recorded = new Set(standing.map(event => event.period));
   recorded.add(game.currentPeriod);
-  const length = Math.max(game.profileSnapshot.periods, ...recorded);
+  const length = Math.max(
+    game.profileSnapshot.periods,
+    lastRecordedPeriod(game),
+  );
   return Array.from({length}, (_, at) => ({
     period: at + 1,
     recorded: recorded.has(at + 1),

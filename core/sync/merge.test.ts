@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type {Game} from '../game/model';
-import {finalScore} from '../game/standing';
+import {caughtUp, finalScore, lastRecordedPeriod} from '../game/standing';
 import {gameChange} from './change';
 import {mergeChanges} from './merge';
 import {aDeletion, aGame, aProfile, addNote, edited} from './testing/records';
@@ -56,6 +56,37 @@ test('a reopened game keeps its new ending beside a later correction and venue',
   );
   expect(both).toMatchObject({walkover, currentPeriod: 2, venue: 'Annex'});
   expect(both.events[0].points).toBe(3);
+});
+
+describe('a game that two devices reopened and finished in different periods', () => {
+  const both = merged(
+    edited(
+      game,
+      at(1),
+      {type: 'reopen'},
+      {type: 'endPeriod'},
+      {type: 'nextPeriod'},
+      {type: 'score', team: 'away', playerId: null, points: 3},
+      {type: 'finish'},
+    ),
+    edited(game, at(2), {type: 'reopen'}, {type: 'finish'}),
+  );
+
+  test('ends where its entries do', () => {
+    expect(finalScore(both).away).toBe(4);
+    expect(lastRecordedPeriod(both)).toBe(2);
+    expect(caughtUp(both).currentPeriod).toBe(2);
+  });
+
+  test('can be corrected in the later period', () => {
+    const basket = both.events.findIndex(e => e.points && e.period === 2);
+    const fixed = edited(both, at(3), setPoints(both, basket, 2));
+    expect(finalScore(fixed).away).toBe(3);
+  });
+
+  test('reopens in the later period', () => {
+    expect(edited(both, at(3), {type: 'reopen'}).currentPeriod).toBe(2);
+  });
 });
 
 test('entries with the same seq are both kept, and the next comes after them', () => {

@@ -3,13 +3,15 @@ import {periodLengthMs} from '../../rules/periods';
 import {isPeriodOver} from '../clocks';
 import {MAX_NOTE_LENGTH} from '../limits';
 import type {Game, GameEvent} from '../model';
-import {findPlayer, hasNextPeriod, timeoutsLeft} from '../standing';
+import {caughtUp, findPlayer, hasNextPeriod, timeoutsLeft} from '../standing';
 import type {Refusal} from './types';
 
 /** The last period that an entry can belong to. A foul in a break counts in the next. */
 export function latestPeriodFor(game: Game, type: GameEvent['type']): number {
-  const inBreak = type === 'foul' && isPeriodOver(game) && hasNextPeriod(game);
-  return game.currentPeriod + (inBreak ? 1 : 0);
+  const played = caughtUp(game);
+  const inBreak =
+    type === 'foul' && isPeriodOver(played) && hasNextPeriod(played);
+  return played.currentPeriod + (inBreak ? 1 : 0);
 }
 
 function checkStamp(game: Game, entry: GameEvent): Refusal | null {

@@ -2,6 +2,7 @@ import {fitsName, tidyName} from '../../text/names';
 import {MAX_DETAIL_LENGTH} from '../limits';
 import {nextStamp} from '../log';
 import {NOTHING_PENDING, type Game} from '../model';
+import {caughtUp} from '../standing';
 import type {Handler} from './types';
 
 /** Stops the clocks at their stored values and forgets every monotonic time. */
@@ -18,7 +19,7 @@ export const finish: Handler<'finish'> = (game, {walkover}, now) => ({
 });
 
 export const reopen: Handler<'reopen'> = game => ({
-  ...game,
+  ...caughtUp(game),
   status: 'live',
   finishedAt: null,
   walkover: null,

@@ -1,5 +1,5 @@
 import {TEAMS, teamName, type Game, type GameEvent} from 'core/game/model';
-import {periodScore} from 'core/game/standing';
+import {caughtUp, periodScore} from 'core/game/standing';
 import {
   boxScoreOf,
   teamsOf,
@@ -17,7 +17,8 @@ const counted = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 function outcome(game: Game): string {
-  const {walkover, currentPeriod, profileSnapshot: profile} = game;
+  const {walkover, profileSnapshot: profile} = game;
+  const {currentPeriod, gameClockMs} = caughtUp(game);
   const period = periodLabel(profile, currentPeriod);
   if (game.status !== 'finished') {
     return `Provisional: the game is still in ${period}`;
@@ -25,8 +26,8 @@ function outcome(game: Game): string {
   if (walkover) {
     return `${teamName(game, walkover.loser)} lost by ${walkover.kind}`;
   }
-  if (currentPeriod < profile.periods || game.gameClockMs > 0) {
-    const stopped = {period: currentPeriod, gameClockMs: game.gameClockMs};
+  if (currentPeriod < profile.periods || gameClockMs > 0) {
+    const stopped = {period: currentPeriod, gameClockMs};
     return `Final, ended at ${entryText.stamp(game, stopped)}`;
   }
   const overtimes = currentPeriod - profile.periods;

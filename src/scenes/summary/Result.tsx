@@ -2,7 +2,12 @@ import {Panel} from 'components/Panel';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {teamName, TEAMS, type Game, type Team} from 'core/game/model';
-import {finalScore, periodScore, teamFouls} from 'core/game/standing';
+import {
+  finalScore,
+  lastRecordedPeriod,
+  periodScore,
+  teamFouls,
+} from 'core/game/standing';
 import {periodLabel} from 'core/rules/periods';
 import dayjs from 'dayjs';
 import {ScoreTile} from 'features/gameCard/ScoreTile';
@@ -20,7 +25,10 @@ interface TableProps {
 }
 
 function PeriodTable({game, title, testID, figure}: TableProps): ReactElement {
-  const periods = Array.from({length: game.currentPeriod}, (_, at) => at + 1);
+  const periods = Array.from(
+    {length: lastRecordedPeriod(game)},
+    (_, at) => at + 1,
+  );
   return (
     <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.periods}>
       <View style={styles.fill}>
