@@ -3,7 +3,7 @@ import {setupWith} from 'core/game/testing/table';
 import {Device, memoryStorage} from '../testing/device';
 import {reopenGame} from './games/amend';
 import {deleteGame, loadCards, loadGame, saveGame} from './games/archive';
-import {gameOpened} from './games/slice';
+import {gameOpened, selectPastGames} from './games/slice';
 import {send, startGame} from './live/thunks';
 
 jest.useFakeTimers();
@@ -73,6 +73,17 @@ describe('reading', () => {
     await settle();
     expect(device.disk.get('live')).toBe(stored);
     expect(store.getState().games.index).toHaveLength(3);
+  });
+
+  test('a reopened game is no past game, where it could be corrected in vain', async () => {
+    const store = await (await usedPhone()).launch();
+    const past = () => selectPastGames(store.getState()).map(({id}) => id);
+    store.dispatch(send({type: 'finish'}));
+    store.dispatch(gameOpened(await store.dispatch(loadGame('a'))));
+    store.dispatch(reopenGame());
+    expect(past()).not.toContain('a');
+    store.dispatch(send({type: 'finish'}));
+    expect(past()).toContain('a');
   });
 
   test('a reopened game is stored at its finish, though its old copy could not be read', async () => {

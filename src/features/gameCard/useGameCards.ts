@@ -1,5 +1,6 @@
 import type {GameCard} from 'core/game/card';
 import {loadCards} from 'data/redux/games/archive';
+import {selectPastGames} from 'data/redux/games/slice';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {useEffect, useMemo, useState} from 'react';
 
@@ -14,7 +15,7 @@ export interface GameCards {
 
 export function useGameCards(firstCount = PAGE): GameCards {
   const dispatch = useAppDispatch();
-  const index = useAppSelector(state => state.games.index);
+  const index = useAppSelector(selectPastGames);
   const read = useAppSelector(state => state.games.cards);
   const [count, setCount] = useState(firstCount);
   useEffect(() => {

@@ -52,9 +52,7 @@ export function useHome(): HomeModel {
     navigation.navigate('Summary', {gameId: id});
 
   return {
-    cards: live
-      ? [cardOf(live), ...cards.filter(({id}) => id !== live.id)]
-      : cards,
+    cards: live ? [cardOf(live), ...cards] : cards,
     empty: !live && total === 0,
     gameIsLive: live !== null,
     badge: paid ? null : homeText.freeGames(used, FREE_GAMES),

@@ -11,6 +11,7 @@ import {
   gameLost,
   gameSaved,
   indexLoaded,
+  selectPastGames,
   type GameRef,
   type Origin,
 } from './slice';
@@ -92,8 +93,10 @@ const loadCard =
 export const loadCards =
   (count: number): GameThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const {index, cards} = getState().games;
-    const unread = index.slice(0, count).filter(({id}) => !cards[id]);
+    const {cards} = getState().games;
+    const unread = selectPastGames(getState())
+      .slice(0, count)
+      .filter(({id}) => !cards[id]);
     if (unread.length > 0) {
       const read = await Promise.all(
         unread.map(ref => dispatch(loadCard(ref))),

@@ -1,6 +1,7 @@
-import {createAction, type Reducer} from '@reduxjs/toolkit';
+import {createAction, createSelector, type Reducer} from '@reduxjs/toolkit';
 import {cardOf, type GameCard} from 'core/game/card';
 import type {Game} from 'core/game/model';
+import type {LiveState} from '../live/slice';
 
 export type GameRef = Pick<Game, 'id' | 'createdAt'>;
 /** Sync tells its own changes from those that it has to send. */
@@ -74,3 +75,10 @@ export const gamesReducer: Reducer<GamesState> = (state = EMPTY, action) => {
   }
   return state;
 };
+
+/** Leaves out a reopened game. Its stored copy is stale, and its next finish would overwrite any correction. */
+export const selectPastGames = createSelector(
+  (state: {games: GamesState}) => state.games.index,
+  (state: {live: LiveState}) => state.live.game?.id,
+  (index, liveId): GameRef[] => index.filter(({id}) => id !== liveId),
+);

@@ -4,6 +4,7 @@ import type {Change, RecordRef} from 'core/sync/change';
 import type {HeldRecord, Replica} from 'core/sync/exchange';
 import {queued} from 'core/sync/ledger';
 import {deleteGame, readGame, saveGame} from '../games/archive';
+import {selectPastGames} from '../games/slice';
 import {profileDeleted, profileSaved} from '../profiles';
 import {signatureDeleted, signatureSaved} from '../signature';
 import type {AppThunk, RootState} from '../store';
@@ -13,17 +14,14 @@ const origin = 'sync';
 
 export const selectHeldRecords = createSelector(
   (state: RootState) => state.revisions.byKey,
-  (state: RootState) => state.games.index,
-  (state: RootState) => state.live.game?.id,
+  selectPastGames,
   (state: RootState) => state.profiles.custom,
   (state: RootState) => state.signature.saved,
-  (byKey, games, liveId, profiles, signature): HeldRecord[] => {
+  (byKey, games, profiles, signature): HeldRecord[] => {
     const present: RecordRef[] = [
       ...(signature ? [{kind: 'signature', id: SIGNATURE_ID} as const] : []),
       ...profiles.map(({id}) => ({kind: 'profile', id}) as const),
-      ...games
-        .filter(({id}) => id !== liveId)
-        .map(({id}) => ({kind: 'game', id}) as const),
+      ...games.map(({id}) => ({kind: 'game', id}) as const),
     ];
     return [
       ...Object.values(byKey).filter(({deleted}) => deleted),
