@@ -3,7 +3,7 @@ import * as z from 'zod';
 const DAY_MS = 86_400_000;
 
 /** Play sometimes tells a real owner that they own nothing, so one such answer is not believed. */
-export const EMPTY_DAYS_TO_REVOKE = 3;
+const EMPTY_DAYS_TO_REVOKE = 3;
 
 export const receiptSchema = z.object({
   store: z.enum(['apple', 'google', 'local']),

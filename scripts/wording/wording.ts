@@ -4,7 +4,7 @@ import {editionQuestions, type Bank} from '../bank/files';
 import {splitBook, withSubClauses} from './split';
 
 /** The book gives the signals as pictures, so its words would explain nothing. */
-export const PICTURED_CLAUSE = 'A.3';
+const PICTURED_CLAUSE = 'A.3';
 
 function titlesMatching(bank: Bank, edition: Edition, book: Wording): number {
   return Object.values(bank).filter(({articles, title}) =>

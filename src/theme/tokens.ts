@@ -4,8 +4,6 @@ export const space = {
   md: 12,
   lg: 16,
   xl: 24,
-  xxl: 32,
-  huge: 40,
 } as const;
 
 export const radius = {sm: 8, md: 12, lg: 18, xl: 24, pill: 999} as const;

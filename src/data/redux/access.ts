@@ -3,7 +3,6 @@ import {
   entitlementSchema,
   UNPAID,
   type Entitlement,
-  type Receipt,
 } from 'core/access/entitlement';
 import {
   decide,
@@ -63,10 +62,6 @@ export const {entitlementChanged, limitChanged, grandfatheringEnded} =
 type WithAccess = {access: AccessState};
 
 export const selectIsPaid = ({access}: WithAccess): boolean => access.paid;
-
-/** The store's proof of the purchase, which the sync server checks. Null while unpaid. */
-export const selectReceipt = ({access}: WithAccess): Receipt | null =>
-  access.receipt;
 
 export const selectFreeGamesUsed = ({access}: WithAccess): number =>
   Math.min(access.gamesStarted, access.limit.games);

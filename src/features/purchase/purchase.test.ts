@@ -1,4 +1,3 @@
-import {selectReceipt} from 'data/redux/access';
 import {PATIENCE_MS} from 'data/redux/purchase/thunks';
 import {customer, DAY} from './testing/customer';
 
@@ -11,7 +10,7 @@ describe('buying', () => {
   test('unlocks, keeps the receipt, and completes only what is on disk', async () => {
     const user = await (await customer()).tap('purchase').wait();
     expect(user.paid).toBe(true);
-    expect(selectReceipt(user.app.getState())).toMatchObject({store: 'local'});
+    expect(user.app.getState().access.receipt).toMatchObject({store: 'local'});
     expect(user.callsTo('complete')).toMatchObject([{paidOnDisk: true}]);
     expect(progress(user)).toEqual({request: null, setback: null});
   });

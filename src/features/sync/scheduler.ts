@@ -8,10 +8,10 @@ import {syncText} from 'i18n/en/sync';
 import type {Cloud} from 'services/sync/types';
 
 /** Lets a run of corrections go in one round. */
-export const AFTER_EDIT_MS = 2000;
+const AFTER_EDIT_MS = 2000;
 /** How often to look for other devices' changes. It is also the longest wait for a retry. */
 export const POLL_MS = 5 * 60_000;
-export const FIRST_RETRY_MS = 2000;
+const FIRST_RETRY_MS = 2000;
 
 /** Doubles each time, and varies so that devices do not all return at once after an outage. */
 function retryDelay(failures: number): number {

@@ -31,7 +31,6 @@ export const logText = {
 };
 
 export const playerText = {
-  title: 'Player',
   number: 'Number',
   name: 'Name (optional)',
 };

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 const envelopeSchema = z.object({format: z.int().min(1), data: z.unknown()});
 

@@ -12,7 +12,7 @@ import {revised} from './revisions';
 
 const origin = 'sync';
 
-export const selectHeldRecords = createSelector(
+const selectHeldRecords = createSelector(
   (state: RootState) => state.revisions.byKey,
   selectPastGames,
   (state: RootState) => state.profiles.custom,

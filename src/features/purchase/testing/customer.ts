@@ -10,7 +10,7 @@ export const DAY = 86_400;
 const pause = (ms: number) => new Promise(resolve => setTimeout(resolve, ms));
 
 /** A phone and a store account, for tests under fake timers. Both outlive the app. */
-export class Customer extends Device {
+class Customer extends Device {
   shop;
   app: any;
   /** How long a call takes on its way to the store, and again on its way back. */
