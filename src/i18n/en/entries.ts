@@ -108,12 +108,16 @@ function describe(game: Game, event: GameEvent): string {
 
 /** A few characters, for the Undo button. */
 function brief(game: Game, event: GameEvent): string {
-  const who = shirt(game, event) || teamName(game, event.team ?? 'home');
+  // A team's name goes last, where a long one is cut.
+  const by = (action: string): string =>
+    event.playerId
+      ? `${shirt(game, event)} ${action}`
+      : `${action} ${teamName(game, event.team ?? 'home')}`;
   const kind = event.foulKind === 'P' ? 'foul' : event.foulKind;
   const period = periodLabel(game.profileSnapshot, event.period);
   return {
-    score: `${who} +${event.points}`,
-    foul: `${who} ${kind}`,
+    score: by(`+${event.points}`),
+    foul: by(`${kind}`),
     timeout: 'time-out',
     possession: 'arrow',
     shotReset: `reset ${shotClockText(event.shotClockMs ?? 0)}`,

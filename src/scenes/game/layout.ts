@@ -30,12 +30,12 @@ export interface BoardLayout {
   startStop: Box;
 }
 
-/** The gap between a team's tiles, and its border and padding. */
-export const TILE_GAP = 1.5;
-export const PANEL_INSET = 2.5;
+/** Inside a team's panel, where a small phone has the least room to spare. */
+export const tileGap = (gap: number): number => gap - 1.5;
+const PANEL_BORDER = 1;
 
-const teamHeight = (tileRows: number): number =>
-  (tileRows + 2) * (TARGET + TILE_GAP) - TILE_GAP + 2 * PANEL_INSET;
+const teamHeight = (tileRows: number, gap: number): number =>
+  (tileRows + 2) * (TARGET + tileGap(gap)) + tileGap(gap) + 2 * PANEL_BORDER;
 
 /** Lets a browser lay out one part's changes without looking at the rest. Devices ignore it. */
 const selfContained = {contain: 'size layout'};
@@ -89,7 +89,7 @@ function upright(area: Box, gap: number): Parts {
     header: [TARGET, 0.02],
     clocks: [48, 0.24],
     bar: [6, 0.02],
-    teams: [teamHeight(5), 0.44],
+    teams: [teamHeight(5, gap), 0.44],
     pad: [2 * TARGET + gap, 0.13],
     controls: [TARGET, 0.15],
   });
@@ -101,7 +101,7 @@ function upright(area: Box, gap: number): Parts {
 function sideways(area: Box, gap: number): Parts {
   const {header, teams, bar} = stack(area, gap, {
     header: [TARGET, 0.03],
-    teams: [teamHeight(4), 0.94],
+    teams: [teamHeight(4, gap), 0.94],
     bar: [7, 0.03],
   });
   const middle = Math.max(area.width * 0.378, 5 * TARGET + 4 * gap);
@@ -149,17 +149,23 @@ export const teamStatusHeight = (layout: BoardLayout): number =>
 /** With fewer players, tiles and numerals grow. */
 export function tileGrid(layout: BoardLayout, tiles: number): TileGrid {
   const {left: panel, landscape} = layout;
-  const columns = tiles <= 8 ? 2 : landscape && tiles > 12 ? 4 : 3;
+  const gap = tileGap(layout.gap);
+  const columns =
+    tiles <= 8
+      ? 2
+      : landscape && tiles > 12 && panel.height < panel.width * 1.7
+        ? 4
+        : 3;
   const rows = Math.max(3, Math.ceil(tiles / columns));
-  const above = teamHeadHeight(panel) + teamStatusHeight(layout) + 2 * TILE_GAP;
+  const above = teamHeadHeight(panel) + teamStatusHeight(layout) + 2 * gap;
   const share = (length: number, count: number): number =>
-    (length - 2 * PANEL_INSET + TILE_GAP) / count - TILE_GAP;
+    (length - 2 * PANEL_BORDER - gap) / count - gap;
   const width = share(panel.width, columns);
   const height = share(panel.height - above, rows);
   const side = Math.min(width, height);
   const places = Array.from({length: tiles}, (_, at) => {
-    const left = (at % columns) * (width + TILE_GAP);
-    const top = Math.floor(at / columns) * (height + TILE_GAP);
+    const left = (at % columns) * (width + gap);
+    const top = Math.floor(at / columns) * (height + gap);
     return box(left, top, width, height);
   });
   return {

@@ -1,7 +1,6 @@
 import {palette} from 'configuration/palette';
 import {StyleSheet} from 'react-native';
 import {font, radius, space, TARGET} from 'theme/tokens';
-import {PANEL_INSET, TILE_GAP} from './layout';
 
 /** What several parts of the game screen share. */
 export const styles = StyleSheet.create({
@@ -35,9 +34,7 @@ export const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   team: {
-    gap: TILE_GAP,
-    padding: PANEL_INSET - 1,
-    borderRadius: radius.md + PANEL_INSET,
+    borderRadius: radius.md + 3,
     borderWidth: 1,
     borderColor: palette.redEdge,
     backgroundColor: palette.panel,

@@ -17,7 +17,7 @@ import {useBoardActions} from '../viewModel';
 const GAME_SHARE = 0.67;
 /** The widths of "00:00" and "0.0" in ems, with a margin. */
 const GAME_EMS = 3.05;
-const SHOT_EMS = 1.75;
+const SHOT_EMS = 1.9;
 
 function GameClock({size}: {size: number}): ReactElement {
   const {toggleSheet} = useBoardActions();
@@ -40,7 +40,13 @@ function GameClock({size}: {size: number}): ReactElement {
   );
 }
 
-function ShotClock({size, width}: {size: number; width: number}): ReactElement {
+function ShotClock({
+  size,
+  width,
+}: {
+  size: number;
+  width?: number;
+}): ReactElement {
   const {act} = useBoardActions();
   const held = useLiveGame(game => game.shotHeld);
   const text = useTimed((game, now) => {
@@ -53,7 +59,12 @@ function ShotClock({size, width}: {size: number; width: number}): ReactElement {
       aria-label={gameText.shotClock(text, held)}
       testID="hold-shot"
       onAct={at => act({type: 'holdShot'}, at)}
-      style={[styles.console, own.clock, {width}, held && own.held]}>
+      style={[
+        styles.console,
+        own.clock,
+        width ? {width} : styles.fill,
+        held && own.held,
+      ]}>
       <Figure
         size={held ? size * 0.7 : size}
         testID="shot-clock"
@@ -68,19 +79,18 @@ function ShotClock({size, width}: {size: number; width: number}): ReactElement {
 export function Clocks(): ReactElement {
   const {clocks, gap} = useLayout();
   const both = hasShotClock(useFixtures());
-  const gameWidth = clocks.width * (both ? GAME_SHARE : 1);
-  const shotWidth = clocks.width - gameWidth - gap;
-  const size = Math.floor(
-    Math.min(
-      (clocks.height - 2) / 1.2,
-      gameWidth / GAME_EMS,
-      both ? shotWidth / SHOT_EMS : Infinity,
-    ),
-  );
+  // A tablet on its side has the height for one clock above the other.
+  const stacked = both && clocks.height > clocks.width / 2;
+  const beside = both && !stacked;
+  const gameWidth = clocks.width * (beside ? GAME_SHARE : 1);
+  const shotWidth = beside ? clocks.width - gameWidth - gap : undefined;
+  const height = stacked ? (clocks.height - gap) / 2 : clocks.height;
+  const size = Math.floor(Math.min((height - 2) / 1.2, gameWidth / GAME_EMS));
+  const shotSize = Math.min(size, (shotWidth ?? Infinity) / SHOT_EMS);
   return (
-    <View style={[clocks, styles.row, {gap}]}>
+    <View style={[clocks, !stacked && styles.row, {gap}]}>
       <GameClock size={size} />
-      {both && <ShotClock size={size} width={shotWidth} />}
+      {both && <ShotClock size={shotSize} width={shotWidth} />}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import {memo, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radius} from 'theme/tokens';
 import {useFixtures} from '../fixtures';
-import {tileGrid, useLayout, type Box} from '../layout';
+import {tileGap, tileGrid, useLayout, type Box} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
 import {PlayerTile} from './PlayerTile';
@@ -64,11 +64,12 @@ const Contents = memo(({team}: {team: Team}): ReactElement => {
 });
 
 export function TeamPanel({team, box}: {team: Team; box: Box}): ReactElement {
+  const gap = tileGap(useLayout().gap);
   const covered = useAppSelector(state => state.board.sheet !== null);
   // Under a sheet, out of reach of screen readers, and in a browser of the keyboard.
   const outOfReach = {'aria-hidden': covered, inert: covered};
   return (
-    <View {...outOfReach} style={[box, styles.team]}>
+    <View {...outOfReach} style={[box, styles.team, {gap, padding: gap}]}>
       <Contents team={team} />
     </View>
   );

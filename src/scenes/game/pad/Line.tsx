@@ -17,6 +17,9 @@ export interface Message {
   testID?: string;
 }
 
+/** A signal this short is set large enough to take in at a glance. */
+const SHORT_NEWS = 22;
+
 /** Resets come too often to be worth a line; the Undo button names them. */
 const worthALine = ({type}: GameEvent): boolean => type !== 'shotReset';
 
@@ -42,7 +45,7 @@ export function Line(props: Message & {children?: ReactNode}): ReactElement {
         </Figure>
       )}
       <Figure
-        size={13 * scale}
+        size={(tone && text.length < SHORT_NEWS ? 17 : 13) * scale}
         numberOfLines={2}
         testID={testID}
         style={tone ? [own.text, toneLabels[tone]] : own.text}>

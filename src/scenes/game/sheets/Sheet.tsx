@@ -5,7 +5,7 @@ import {commonText} from 'i18n/en/common';
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {radius, space, TARGET} from 'theme/tokens';
-import {PANEL_INSET, useLayout, type Box} from '../layout';
+import {useLayout, type Box} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
 
@@ -92,7 +92,7 @@ export function Sheet(props: SheetProps): ReactElement {
 const own = StyleSheet.create({
   pane: {
     overflow: 'hidden',
-    borderRadius: radius.md + PANEL_INSET,
+    borderRadius: radius.md + 3,
     borderWidth: 1,
     borderColor: palette.accent,
     backgroundColor: palette.panel,
