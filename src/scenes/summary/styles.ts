@@ -4,7 +4,6 @@ import {opacity, space, TARGET} from 'theme/tokens';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
-  table: {gap: 0},
   tableRow: {borderTopWidth: 1, borderTopColor: palette.tileEdge},
   playerRow: {minHeight: TARGET},
   periodRow: {paddingVertical: space.xs},
