@@ -55,6 +55,7 @@ test('an entry is voided, restored, and one is inserted late', async ({
   await el(page, 'entry-clock').fill('11:00');
   await tap(page, 'confirm');
   await expectTexts(page, {'entry-error': /longer than the period/});
+  await expect(el(page, 'entry-error')).toBeInViewport({ratio: 1});
   await el(page, 'entry-clock').fill('9:30');
   await tap(page, 'confirm');
   await expect(logRow(page, '#10 foul')).toContainText('Q1 09:30');
@@ -110,6 +111,7 @@ test('a game under way is taken over', async ({page}) => {
   await expect(el(page, 'timeout-home')).toHaveAccessibleName(/2 left/);
   await finishGame(page);
   await expectTexts(page, {'points-home-none': '48'});
+  await expect(el(page, 'period-score-home')).toHaveText(['–', '–', '48', '–']);
 });
 
 test('players are added and renumbered', async ({page}) => {

@@ -8,6 +8,7 @@ import {
   tap,
   test,
 } from './support/app';
+import {readDisk} from './support/disk';
 import {foul, score} from './support/game';
 
 const FIFTEEN = '00 0 4 5 7 8 9 10 11 12 14 15 21 23 33';
@@ -77,6 +78,39 @@ for (const [width, height] of SIZES) {
     await expect(el(page, 'end-game')).toBeInViewport({ratio: 1});
   });
 }
+
+test('no toast covers the clocks, from Setup or after a restart', async ({
+  page,
+}) => {
+  await page.goto('./');
+  await tap(page, 'new-game');
+  await el(page, 'home-roster').fill('4 4');
+  await tap(page, 'start-game');
+  await expect(el(page, 'toast')).toBeVisible();
+  await el(page, 'home-roster').fill('4');
+  await tap(page, 'start-game');
+  await expect(el(page, 'game-clock')).toBeVisible();
+  expect(await el(page, 'toast').count()).toBe(0);
+
+  await expect
+    .poll(async () => (await readDisk(page, ['live'])).live)
+    .toContain('Federation');
+  await page.reload();
+  await tap(page, 'game-menu', 'export-report');
+  const toast = (await el(page, 'toast').boundingBox())!;
+  const clocks = (await el(page, 'edit-clocks').boundingBox())!;
+  expect(toast.y).toBeGreaterThan(clocks.y + clocks.height);
+});
+
+test('a name with no spaces leaves the score on the screen', async ({page}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  await page.goto('./');
+  await tap(page, 'new-game');
+  await el(page, 'away-name').fill('W'.repeat(30));
+  await tap(page, 'start-game');
+  await finishGame(page);
+  await expect(el(page, 'score-away')).toBeInViewport({ratio: 1});
+});
 
 test('axe finds nothing serious from Home to Summary', async ({page}) => {
   const check = async (...taps: string[]) => {

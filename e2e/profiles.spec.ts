@@ -29,7 +29,7 @@ test('Acceptance check 12: Profile validation', async ({page}) => {
   await fill(page, {shotClockFull: '24', shotClockShort: '30'});
   await tap(page, 'save-profile');
   await expect(el(page, 'error-shotClockShort')).toContainText(
-    'cannot be more than the full shot clock',
+    'cannot exceed the full clock',
   );
   await expect(el(page, 'field-shotClockShort')).toBeFocused();
   expect(await accessFaults(page)).toEqual([]);

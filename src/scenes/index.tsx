@@ -6,8 +6,8 @@ import {palette} from 'configuration/palette';
 import {useAppStore} from 'data/redux/hooks';
 import type {Routes} from 'features/navigation/routes';
 import {commonText} from 'i18n/en/common';
-import type {ReactElement} from 'react';
-import {HEADER_HEIGHT, space} from 'theme/tokens';
+import {useState, type ReactElement} from 'react';
+import {HEADER_HEIGHT, PAGE_WIDTH, space} from 'theme/tokens';
 import {useWindowFit} from 'theme/useWindowFit';
 import {GameScene} from './game';
 import {HomeScene} from './home';
@@ -37,11 +37,12 @@ function guarded({children}: {children: ReactElement}): ReactElement {
 
 /** Toasts take the place of a page's title, where they cover no control. */
 function TitleToast(): ReactElement {
-  const {insets, gutter} = useWindowFit();
+  const {width, insets, gutter} = useWindowFit();
+  const margin = Math.max(0, width - PAGE_WIDTH) / 2 + gutter + HEADER_END;
   const place = {
     top: insets.top + space.sm + 2,
-    left: insets.left + gutter + HEADER_END,
-    right: insets.right + gutter + HEADER_END,
+    left: insets.left + margin,
+    right: insets.right + margin,
     height: HEADER_HEIGHT - 4,
   };
   return <ToastSlot place={place} />;
@@ -49,11 +50,15 @@ function TitleToast(): ReactElement {
 
 export function Scenes(): ReactElement {
   const gameIsLive = useAppStore().getState().live.game !== null;
+  const [onGame, setOnGame] = useState(gameIsLive);
   return (
     <>
       <NavigationContainer
         theme={theme}
         documentTitle={documentTitle}
+        onStateChange={state =>
+          setOnGame(state?.routes[state.index]?.name === 'Game')
+        }
         initialState={gameIsLive ? inGame : undefined}>
         <Stack.Navigator
           screenOptions={{headerShown: false}}
@@ -75,7 +80,8 @@ export function Scenes(): ReactElement {
           {studyScreens(Stack)}
         </Stack.Navigator>
       </NavigationContainer>
-      <TitleToast />
+      {/* There it would lie over the clocks, so the game has a slot of its own. */}
+      {!onGame && <TitleToast />}
     </>
   );
 }

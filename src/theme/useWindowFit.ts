@@ -11,7 +11,9 @@ export interface WindowFit {
   height: number;
   insets: EdgeInsets;
   landscape: boolean;
+  /** By how much text fits across, so that a large system font stacks columns. */
   size: 'phone' | 'medium' | 'wide';
+  fontScale: number;
   /** The page's side margin. */
   gutter: number;
 }
@@ -21,13 +23,15 @@ export function useWindowFit(): WindowFit {
   const insets = useSafeAreaInsets();
   const width = window.width - insets.left - insets.right;
   const height = window.height - insets.top - insets.bottom;
-  const size = width >= 960 ? 'wide' : width >= 600 ? 'medium' : 'phone';
+  const room = width / Math.max(1, window.fontScale);
+  const size = room >= 960 ? 'wide' : room >= 600 ? 'medium' : 'phone';
   return {
     width,
     height,
     insets,
     landscape: width > height,
     size,
+    fontScale: window.fontScale,
     gutter: size === 'wide' ? space.xl : space.md,
   };
 }

@@ -1,6 +1,6 @@
-import {Text} from 'components/Text';
+import {Text, TextGrowth} from 'components/Text';
 import {palette} from 'configuration/palette';
-import type {ReactElement, Ref} from 'react';
+import {useContext, type ReactElement, type Ref} from 'react';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {font, radius, space, TARGET, textSize} from 'theme/tokens';
 import {toneFills} from 'theme/tones';
@@ -17,6 +17,7 @@ interface Props extends TextInputProps {
 
 export function Field(props: Props): ReactElement {
   const {label, hint, error, errorTestID, grow, style, ...input} = props;
+  const growth = useContext(TextGrowth);
   return (
     <View style={[styles.field, grow && styles.grow]}>
       <Text variant="label" colour="muted">
@@ -27,6 +28,7 @@ export function Field(props: Props): ReactElement {
         placeholderTextColor={palette.textMuted}
         keyboardAppearance="dark"
         disableFullscreenUI
+        maxFontSizeMultiplier={growth}
         {...input}
         style={[
           styles.input,

@@ -1,11 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {Row} from 'components/Row';
+import {TextGrowth} from 'components/Text';
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from 'theme/tokens';
 import {useWindowFit} from 'theme/useWindowFit';
 import {Header} from './Header';
 import {Page} from './Page';
+
+/** A pinned footer has to leave room for the page. */
+const FOOTER_GROWTH = 1.4;
 
 interface Props {
   title: string;
@@ -46,7 +50,11 @@ export function Screen(props: Props): ReactElement {
           {children}
         </ScrollView>
       )}
-      {footer && <Row style={[styles.footer, margins]}>{footer}</Row>}
+      {footer && (
+        <TextGrowth value={FOOTER_GROWTH}>
+          <Row style={[styles.footer, margins]}>{footer}</Row>
+        </TextGrowth>
+      )}
     </Page>
   );
 }

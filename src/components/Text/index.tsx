@@ -1,5 +1,5 @@
 import {palette} from 'configuration/palette';
-import type {ReactElement} from 'react';
+import {createContext, useContext, type ReactElement} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps} from 'react-native';
 import {font, textSize} from 'theme/tokens';
 
@@ -26,6 +26,18 @@ const colours = StyleSheet.create({
   gold: {color: palette.gold},
 });
 
+// A browser would let one long word push its neighbours off the screen.
+const {bounded} = StyleSheet.create({bounded: {minWidth: 0, maxWidth: '100%'}});
+
+/** As in the system's own styles, text that is already large grows less. */
+const HEADLINE_GROWTH: Partial<Record<keyof typeof variants, number>> = {
+  display: 1.5,
+  title: 1.7,
+};
+
+/** How far text may grow with the system's font size, where its room is fixed. */
+export const TextGrowth = createContext<number | undefined>(undefined);
+
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   colour?: keyof typeof colours;
@@ -37,7 +49,12 @@ export function Text({
   style,
   ...rest
 }: AppTextProps): ReactElement {
+  const growth = useContext(TextGrowth) ?? HEADLINE_GROWTH[variant];
   return (
-    <NativeText {...rest} style={[variants[variant], colours[colour], style]} />
+    <NativeText
+      maxFontSizeMultiplier={growth}
+      {...rest}
+      style={[bounded, variants[variant], colours[colour], style]}
+    />
   );
 }

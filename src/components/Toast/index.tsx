@@ -25,7 +25,7 @@ function configFor(height: number): ToastConfig {
             variant="small"
             testID="toast"
             role="status"
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.1}
             style={[styles.message, toneLabels.white]}>
             {text1}
           </Text>

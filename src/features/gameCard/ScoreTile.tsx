@@ -19,6 +19,7 @@ export function ScoreTile(props: Props): ReactElement {
       <Text
         variant="title"
         testID={testID}
+        maxFontSizeMultiplier={large ? 1 : 1.4}
         style={[colour !== 'blue' && styles.ink, large && styles.large]}>
         {points}
       </Text>

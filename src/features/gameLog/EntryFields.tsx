@@ -9,7 +9,7 @@ import {teamName, TEAMS, type Points} from 'core/game/model';
 import {rosterOf} from 'core/game/standing';
 import {foulKindsFor} from 'core/rules/editions';
 import {logText} from 'i18n/en/log';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {PeriodPicker} from './PeriodPicker';
 import type {EntryForm} from './useEntryForm';
 
@@ -28,6 +28,15 @@ function optionsOf<Value>(
   }));
 }
 
+/** Goes beside Save, since the fields may have scrolled away from it. */
+export function EntryError({form}: {form: EntryForm}): ReactNode {
+  return (
+    form.error !== null && (
+      <Notice problem message={form.error} testID="entry-error" />
+    )
+  );
+}
+
 export function EntryFields({form}: {form: EntryForm}): ReactElement {
   const {game, type, facts, change} = form;
   const editable = correctableFacts(type);
@@ -44,9 +53,6 @@ export function EntryFields({form}: {form: EntryForm}): ReactElement {
   };
   return (
     <>
-      {form.error !== null && (
-        <Notice problem message={form.error} testID="entry-error" />
-      )}
       {form.toggleVoid && (
         <Button
           icon={facts.undone ? 'restore' : 'cancel'}

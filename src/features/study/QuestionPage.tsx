@@ -8,8 +8,9 @@ import {space} from 'theme/tokens';
 import {useWindowFit} from 'theme/useWindowFit';
 import {Options} from './Options';
 
-/** The share of the window that stays above the verdict. */
+/** The share of the window that stays above the verdict. Sideways there is none to spare. */
 const ABOVE_VERDICT = 0.35;
+const SHORT_WINDOW = 480;
 
 interface Props {
   question: Question;
@@ -25,11 +26,12 @@ export function QuestionPage({verdict, ...options}: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const {height, gutter, size} = useWindowFit();
   const stacked = size === 'phone';
+  const above = height < SHORT_WINDOW ? 0 : height * ABOVE_VERDICT;
   const revealed = verdict && (
     <View
       onLayout={({nativeEvent: {layout}}) =>
         scroller.current?.scrollTo({
-          y: Math.max(0, layout.y - height * ABOVE_VERDICT),
+          y: Math.max(0, layout.y - above),
         })
       }>
       {verdict}

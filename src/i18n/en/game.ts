@@ -76,8 +76,8 @@ export const gameText = {
     title: 'Clocks',
     game: 'Game clock',
     shot: 'Shot clock',
-    gameExample: '4:12 or 5.8',
-    shotExample: '14 or 3.5',
+    gameExample: 'Such as 4:12 or 5.8',
+    shotExample: 'Such as 14 or 3.5',
     set: 'Set',
     nudge: (ms: number): string =>
       `${ms > 0 ? '+' : '−'}${Math.abs(ms) / 1000}`,
@@ -97,6 +97,7 @@ export const gameText = {
       `${team} ${kind === 'forfeit' ? 'forfeits' : 'defaults'}`,
   },
   takeover: {
+    hint: 'Copy the table’s totals. An empty field keeps its grey value.',
     points: (team: string): string => `${team} score`,
     fouls: (team: string): string => `${team} team fouls`,
     timeouts: (team: string): string => `${team} time-outs used`,

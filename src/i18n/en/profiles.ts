@@ -36,7 +36,7 @@ function error(field: TypedField, kind: DraftError): string {
       : `Use 1 to ${MAX_NAME_LENGTH} characters.`;
   }
   if (kind === 'shortAboveFull') {
-    return 'It cannot be more than the full shot clock.';
+    return 'The reset cannot exceed the full clock.';
   }
   return RULE_RANGES[field].whole
     ? `Use a whole number from ${range(field)}.`
@@ -51,7 +51,9 @@ function summary(profile: RuleProfile): string {
     ...(preset ? [] : [`${edition} rules`]),
   ];
   // Lines break between facts, not inside one.
-  return facts.map(fact => fact.replaceAll(' ', '\u00a0')).join(' · ');
+  return facts
+    .map(fact => fact.replaceAll(' ', '\u00a0').replaceAll('-', '-\u2060'))
+    .join(' · ');
 }
 
 export const profilesText = {

@@ -27,7 +27,7 @@ function rosterError({kind, subject}: RosterError): string {
 
 function rosterHint({players, headings}: ParsedRoster): string {
   if (players.length === 0) {
-    return 'Optional. Type numbers, or paste a list with names.';
+    return 'Optional. Type numbers such as “4\u00a05\u00a000”, or paste a list with lines such as “7\u00a0Ana”.';
   }
   const count = `${players.length} player${players.length > 1 ? 's' : ''}`;
   const numbers = players.map(({number}) => number).join(', ');
@@ -65,7 +65,7 @@ export const setupText = {
     green: 'Green',
   },
   roster: 'Roster',
-  rosterExample: '4 5 00\n7 Ana',
+  rosterExample: 'Shirt numbers',
   earlierTeams: 'Earlier teams',
   start: 'Start game',
   fixErrors: (team: string): string => `Check the ${team.toLowerCase()}.`,

@@ -48,7 +48,7 @@ export const hubText = {
   today: 'Today',
   due: 'Due',
   fresh: 'New',
-  toReview: 'To review',
+  toReview: 'Review',
   practice: 'Practice',
   practiceAhead: 'Practise ahead',
   doneForToday: (days: number): string =>

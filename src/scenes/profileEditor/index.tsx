@@ -12,16 +12,19 @@ import {EditionPicker} from 'features/rulePickers';
 import {profilesText} from 'i18n/en/profiles';
 import type {ComponentProps, ReactElement} from 'react';
 import {View} from 'react-native';
+import {useWindowFit} from 'theme/useWindowFit';
 import {styles} from './styles';
 import {useProfileEditor} from './viewModel';
 
 const text = profilesText.editor;
+const FIELD_WIDTH = 136;
 
 export function ProfileEditorScene({
   route: {params},
 }: SceneProps<'ProfileEditor'>): ReactElement {
   const editor = useProfileEditor(params);
   const {draft} = editor;
+  const flexBasis = FIELD_WIDTH * useWindowFit().fontScale;
 
   const fieldProps = (field: TypedField): ComponentProps<typeof Field> => ({
     ref(input) {
@@ -41,7 +44,7 @@ export function ProfileEditorScene({
     <Panel title={title}>
       <Row wrap style={styles.fields}>
         {names.map(name => (
-          <View key={name} style={styles.field}>
+          <View key={name} style={[styles.field, {flexBasis}]}>
             <Field
               {...fieldProps(name)}
               aria-label={`${title}: ${text.labels[name]}`}
@@ -58,7 +61,6 @@ export function ProfileEditorScene({
       icon="check"
       label={text.save}
       testID="save-profile"
-
       onPress={editor.save}
       onCancel={editor.cancel}
     />

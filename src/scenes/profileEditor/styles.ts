@@ -3,5 +3,5 @@ import {space} from 'theme/tokens';
 
 export const styles = StyleSheet.create({
   fields: {alignItems: 'flex-start', gap: space.md},
-  field: {flexGrow: 1, flexBasis: 136},
+  field: {flexGrow: 1},
 });

@@ -18,7 +18,6 @@ export function SetupScene(): ReactElement {
       icon="whistle"
       label={setupText.start}
       testID="start-game"
-
       onPress={setup.start}
       onCancel={setup.cancel}
     />

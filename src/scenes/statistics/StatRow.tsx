@@ -3,6 +3,7 @@ import {MEASURES, type Measure, type StatLine} from 'core/report/statistics';
 import {statisticsText} from 'i18n/en/statistics';
 import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
+import {useWindowFit} from 'theme/useWindowFit';
 import {FIGURE_SCALE, styles} from './styles';
 
 export function Bar({share}: {share: number}): ReactElement {
@@ -29,10 +30,12 @@ export function StatRow({line, measure, top, onOpen}: Props): ReactElement {
   const detail = line.player && statisticsText.detail(line);
   const spoken = [name, detail, statisticsText.figures(line)].filter(Boolean);
   const row = {'aria-label': spoken.join(', '), testID: 'stat-row'};
+  // Large text leaves no room for a name beside its figures.
+  const stacked = useWindowFit().fontScale > FIGURE_SCALE;
   const content = (
     <>
-      <View style={styles.cells}>
-        <View style={styles.name}>
+      <View style={[styles.cells, stacked && styles.stackedCells]}>
+        <View style={stacked ? styles.stackedName : styles.name}>
           <Text variant="strong">{name}</Text>
           {detail !== null && (
             <Text variant="small" colour="muted" numberOfLines={1}>

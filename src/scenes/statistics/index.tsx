@@ -8,6 +8,7 @@ import {Text} from 'components/Text';
 import {statisticsText as text} from 'i18n/en/statistics';
 import type {ReactElement} from 'react';
 import {PastGames} from './PastGames';
+import {styles} from './styles';
 import {TotalsTable} from './TotalsTable';
 import {useStatistics, VIEWS} from './viewModel';
 
@@ -25,7 +26,7 @@ export function StatisticsScene(): ReactElement {
   return (
     <Screen fixed title={text.title}>
       <Row wrap>
-        <Row wrap role="radiogroup" aria-label={text.show}>
+        <Row wrap role="radiogroup" aria-label={text.show} style={styles.views}>
           {VIEWS.map(view => (
             <Chip
               key={view}

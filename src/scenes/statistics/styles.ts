@@ -6,6 +6,7 @@ import {opacity, radius, space, TARGET} from 'theme/tokens';
 export const FIGURE_SCALE = 1.15;
 
 export const styles = StyleSheet.create({
+  views: {flexShrink: 1},
   table: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -21,6 +22,8 @@ export const styles = StyleSheet.create({
   },
   cells: {flexDirection: 'row', alignItems: 'center'},
   name: {flex: 1},
+  stackedCells: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  stackedName: {width: '100%'},
   column: {width: '15%'},
   figure: {textAlign: 'center'},
   sort: {

@@ -34,7 +34,6 @@ function Line(props: LineProps): ReactElement {
         {points}
       </Text>
       <Text
-        variant="small"
         colour={out ? 'error' : 'normal'}
         testID={`fouls-${testID}`}
         style={styles.fouls}>

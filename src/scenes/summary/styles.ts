@@ -8,11 +8,10 @@ export const styles = StyleSheet.create({
   playerRow: {minHeight: TARGET},
   periodRow: {paddingVertical: space.xs},
   periods: {flexGrow: 1},
-  rowName: {width: 80},
-  cell: {minWidth: 28, flexGrow: 1, flexBasis: 0, textAlign: 'center'},
+  cell: {flexGrow: 1, flexBasis: 0, textAlign: 'center'},
   number: {minWidth: 28},
   points: {minWidth: 36, textAlign: 'right'},
-  fouls: {width: '38%', textAlign: 'right'},
+  fouls: {width: '30%', textAlign: 'right'},
   exportBar: {flex: 1, gap: space.sm},
   pressed: {opacity: opacity.pressed},
 });

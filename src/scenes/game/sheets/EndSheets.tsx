@@ -51,16 +51,16 @@ export function EndGameSheet(): ReactElement {
       title={gameText.menuItems.endGame}
       action={{label: gameText.pad.finish, onPress: () => finish(walkover)}}
       more={
-        <Text variant="heading" testID="final-score">
-          {`${game.homeName} ${score.home} – ${score.away} ${game.awayName}`}
-        </Text>
+        <Choice
+          label={gameText.result.label}
+          options={[{value: -1, label: gameText.result.asItStands}, ...options]}
+          value={chosen}
+          onChange={choose}
+        />
       }>
-      <Choice
-        label={gameText.result.label}
-        options={[{value: -1, label: gameText.result.asItStands}, ...options]}
-        value={chosen}
-        onChange={choose}
-      />
+      <Text variant="heading" testID="final-score">
+        {`${game.homeName} ${score.home} – ${score.away} ${game.awayName}`}
+      </Text>
     </Sheet>
   );
 }

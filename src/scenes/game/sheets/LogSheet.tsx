@@ -3,7 +3,7 @@ import {findEntry} from 'core/game/log';
 import type {GameEvent} from 'core/game/model';
 import {useAppDispatch} from 'data/redux/hooks';
 import {send} from 'data/redux/live/thunks';
-import {EntryFields} from 'features/gameLog/EntryFields';
+import {EntryError, EntryFields} from 'features/gameLog/EntryFields';
 import {EntryList} from 'features/gameLog/EntryList';
 import {
   useEntryForm,
@@ -33,6 +33,7 @@ function Editor(options: EntryFormOptions): ReactElement {
       box={landscape ? right : teams}
       title={title}
       onClose={onDone}
+      pinned={<EntryError form={form} />}
       action={{label: commonText.save, onPress: form.save}}>
       <EntryFields form={form} />
     </Pane>

@@ -1,5 +1,6 @@
 import {Button, type ButtonProps} from 'components/Button';
 import {Figure} from 'components/Figure';
+import {TextGrowth} from 'components/Text';
 import {palette} from 'configuration/palette';
 import {commonText} from 'i18n/en/common';
 import type {ReactElement, ReactNode} from 'react';
@@ -9,12 +10,17 @@ import {useLayout, type Box} from '../layout';
 import {styles} from '../styles';
 import {useBoardActions} from '../viewModel';
 
+/** Sideways a pane is under 200 points wide. */
+const PANE_GROWTH = 1.3;
+
 interface PaneProps {
   box: Box;
   title?: string;
   onClose?(): void;
   /** At the top, where the keyboard cannot cover it. */
   action?: ButtonProps;
+  /** Stays under the action while the rest scrolls, such as why it was refused. */
+  pinned?: ReactNode;
   /** For content that scrolls itself. */
   fixed?: boolean;
   hidden?: boolean;
@@ -23,53 +29,57 @@ interface PaneProps {
 
 /** Lies over a team panel, and never over the clocks, Start/Stop or Undo. */
 export function Pane(props: PaneProps): ReactElement {
-  const {box, title, onClose, action, fixed, hidden, children} = props;
+  const {box, title, onClose, action, pinned, fixed, hidden, children} = props;
   return (
-    <View style={[box, own.pane, hidden && styles.hidden]}>
-      {(title !== undefined || action) && (
-        <View style={own.head}>
-          {onClose && (
-            <Button
-              iconOnly
-              icon="close"
-              label={commonText.close}
-              testID="cancel"
-              onPress={onClose}
-            />
-          )}
-          <Figure
-            size={16}
-            role={title ? 'heading' : undefined}
-            style={[styles.fill, styles.leftText]}>
-            {title}
-          </Figure>
-          {action && <Button tone="accent" testID="confirm" {...action} />}
-        </View>
-      )}
-      {fixed ? (
-        children
-      ) : (
-        <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={own.content}>
-          {children}
-        </ScrollView>
-      )}
-    </View>
+    <TextGrowth value={PANE_GROWTH}>
+      <View style={[box, own.pane, hidden && styles.hidden]}>
+        {(title !== undefined || action) && (
+          <View style={own.head}>
+            {onClose && (
+              <Button
+                iconOnly
+                icon="close"
+                label={commonText.close}
+                testID="cancel"
+                onPress={onClose}
+              />
+            )}
+            <Figure
+              size={16}
+              role={title ? 'heading' : undefined}
+              style={[styles.fill, styles.leftText]}>
+              {title}
+            </Figure>
+            {action && <Button tone="accent" testID="confirm" {...action} />}
+          </View>
+        )}
+        {pinned}
+        {fixed ? (
+          children
+        ) : (
+          <ScrollView
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={own.content}>
+            {children}
+          </ScrollView>
+        )}
+      </View>
+    </TextGrowth>
   );
 }
 
 interface SheetProps {
   title: string;
   action?: ButtonProps;
+  pinned?: ReactNode;
   children: ReactNode;
   /** Follows the children in portrait, and takes the other team's place sideways. */
   more?: ReactNode;
 }
 
 export function Sheet(props: SheetProps): ReactElement {
-  const {title, action, children, more} = props;
+  const {title, action, pinned, children, more} = props;
   const {landscape, teams, left, right} = useLayout();
   const {closeSheet} = useBoardActions();
   return landscape ? (
@@ -77,12 +87,17 @@ export function Sheet(props: SheetProps): ReactElement {
       <Pane box={left} title={title} onClose={closeSheet}>
         {children}
       </Pane>
-      <Pane box={right} action={action}>
+      <Pane box={right} action={action} pinned={pinned}>
         {more}
       </Pane>
     </>
   ) : (
-    <Pane box={teams} title={title} onClose={closeSheet} action={action}>
+    <Pane
+      box={teams}
+      title={title}
+      onClose={closeSheet}
+      action={action}
+      pinned={pinned}>
       {children}
       {more}
     </Pane>

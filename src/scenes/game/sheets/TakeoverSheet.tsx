@@ -45,6 +45,11 @@ export function TakeoverSheet(): ReactElement {
     <Sheet
       title={gameText.menuItems.takeOver}
       action={{label: gameText.clocks.set, onPress: form.confirm}}
+      pinned={
+        form.error !== null && (
+          <Notice problem message={form.error} testID="takeover-error" />
+        )
+      }
       more={
         game.players.length > 0 ? (
           playerFouls
@@ -52,9 +57,6 @@ export function TakeoverSheet(): ReactElement {
           <Notice message={text.noPlayers} />
         )
       }>
-      {form.error !== null && (
-        <Notice problem message={form.error} testID="takeover-error" />
-      )}
       <PeriodPicker
         profile={profile}
         first={game.currentPeriod}
@@ -65,6 +67,7 @@ export function TakeoverSheet(): ReactElement {
       <Field
         label={gameText.clocks.game}
         placeholder={form.defaults.clock}
+        hint={text.hint}
         keyboardType="numbers-and-punctuation"
         testID="takeover-clock"
         value={form.clock}

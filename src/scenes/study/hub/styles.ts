@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   counts: {alignItems: 'stretch'},
   count: {
     flexGrow: 1,
-    flexBasis: 80,
+    minWidth: 72,
     alignItems: 'center',
     padding: space.sm,
     borderRadius: radius.md,

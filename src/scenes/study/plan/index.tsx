@@ -53,6 +53,7 @@ export function PlanScene({
                 placeholder={planText.placeholders[part]}
                 inputMode="numeric"
                 selectTextOnFocus
+                maxFontSizeMultiplier={1.6}
                 value={plan.typed[part]}
                 testID={`exam-${part}`}
                 onChangeText={text => plan.type(part, text)}
