@@ -12,6 +12,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import {space} from 'theme/tokens';
+import {useWindowFit} from 'theme/useWindowFit';
 
 interface Props {
   title: string;
@@ -26,6 +27,8 @@ interface Props {
 /** A question that must be answered. Render it only while it is being asked. */
 export function Dialog(props: Props): ReactElement {
   const {title, message, confirmLabel, onConfirm, onCancel} = props;
+  const {insets} = useWindowFit();
+  const clear = {marginTop: insets.top, marginBottom: insets.bottom};
   return (
     <Modal
       transparent
@@ -34,6 +37,7 @@ export function Dialog(props: Props): ReactElement {
       onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
+          style={clear}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.centre}>
           <Panel title={title} style={styles.card}>

@@ -53,7 +53,7 @@ export function Pane(props: PaneProps): ReactElement {
             {action && <Button tone="accent" testID="confirm" {...action} />}
           </View>
         )}
-        {pinned}
+        <View style={own.pinned}>{pinned}</View>
         {fixed ? (
           children
         ) : (
@@ -120,5 +120,6 @@ const own = StyleSheet.create({
     paddingHorizontal: space.xs,
     paddingTop: space.xs,
   },
+  pinned: {paddingHorizontal: space.xs},
   content: {gap: space.sm, padding: space.xs, paddingTop: space.sm},
 });

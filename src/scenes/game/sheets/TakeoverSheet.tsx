@@ -23,23 +23,25 @@ export function TakeoverSheet(): ReactElement {
   const form = useTakeover(game, useBoardActions().closeSheet);
   const profile = game.profileSnapshot;
 
-  const playerFouls = TEAMS.map(team => (
-    <Fragment key={team}>
-      <Text variant="label" colour="muted">
-        {text.playerFouls(teamName(game, team))}
-      </Text>
-      <Row wrap>
-        {rosterOf(game, team).map(({id, number}) => (
-          <Chip
-            key={id}
-            label={text.playerCount(number, form.playerFouls[id] ?? 0)}
-            testID={`takeover-player-${team}-${number}`}
-            onPress={() => form.countFoul(id)}
-          />
-        ))}
-      </Row>
-    </Fragment>
-  ));
+  const playerFouls = TEAMS.filter(team => rosterOf(game, team).length > 0).map(
+    team => (
+      <Fragment key={team}>
+        <Text variant="label" colour="muted">
+          {text.playerFouls(teamName(game, team))}
+        </Text>
+        <Row wrap>
+          {rosterOf(game, team).map(({id, number}) => (
+            <Chip
+              key={id}
+              label={text.playerCount(number, form.playerFouls[id] ?? 0)}
+              testID={`takeover-player-${team}-${number}`}
+              onPress={() => form.countFoul(id)}
+            />
+          ))}
+        </Row>
+      </Fragment>
+    ),
+  );
 
   return (
     <Sheet
