@@ -14,7 +14,7 @@ function describe(game: Game, {kind, team, playerId}: Cue): string {
         ? `${side} #${findPlayer(game, playerId)?.number} is out`
         : `${side} coach is disqualified`;
     case 'bonus':
-      return `Bonus: ${side} team fouls`;
+      return `Bonus lamp on for ${side}`;
     case 'warning':
       return 'Warning signal';
     case 'countdownEnd':

@@ -76,7 +76,9 @@ function TimeoutButton({team}: {team: Team}): ReactElement {
       testID={`timeout-${team}`}
       onAct={at => act({type: 'timeout', team}, at)}
       style={[own.timeout, toneFills.plain, {width: 60 * scale}]}>
-      <Figure size={11 * scale}>{gameText.timeout}</Figure>
+      <Figure size={11 * scale} maxFontSizeMultiplier={1}>
+        {gameText.timeout}
+      </Figure>
       {allowed > MOST_PIPS || allowed === 0 ? (
         <Figure size={13 * scale}>{left}</Figure>
       ) : (

@@ -64,5 +64,5 @@ const own = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.sm,
   },
-  text: {flex: 1, textAlign: 'left', fontFamily: font.extraBold},
+  text: {flex: 1, minWidth: 0, textAlign: 'left', fontFamily: font.extraBold},
 });
