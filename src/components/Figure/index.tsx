@@ -1,6 +1,7 @@
 import {palette} from 'configuration/palette';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps, type TextStyle} from 'react-native';
+import {flat} from 'theme/flat';
 import {font} from 'theme/tokens';
 
 const bySize = new Map<number, TextStyle>();
@@ -16,8 +17,7 @@ function styleFor(size: number): TextStyle {
         fontSize: size,
         lineHeight: Math.round(size * 1.2),
         textAlign: 'center',
-        // A browser gives each positioned element a paint layer of its own.
-        position: 'static',
+        ...flat,
       },
     }).figure;
   bySize.set(size, style);

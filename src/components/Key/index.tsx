@@ -3,6 +3,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Touch, type TouchProps} from 'components/Touch';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {flat} from 'theme/flat';
 import {radius, space} from 'theme/tokens';
 import {toneFills, toneLabels, tones, type Tone} from 'theme/tones';
 
@@ -39,8 +40,9 @@ export function Key(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  key: {flex: 1, justifyContent: 'center', borderRadius: radius.md},
+  key: {...flat, flex: 1, justifyContent: 'center', borderRadius: radius.md},
   row: {
+    ...flat,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

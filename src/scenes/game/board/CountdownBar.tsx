@@ -5,6 +5,7 @@ import {periodLengthMs} from 'core/rules/periods';
 import {useTimed} from 'features/liveClock';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {flat} from 'theme/flat';
 import {useFixtures} from '../fixtures';
 import {useLayout} from '../layout';
 
@@ -53,7 +54,7 @@ export function CountdownBar(): ReactElement {
 
 const own = StyleSheet.create({
   track: {backgroundColor: palette.unlit},
-  lit: {height: '100%'},
+  lit: {...flat, height: '100%'},
   calm: {backgroundColor: palette.barCalm},
   low: {backgroundColor: palette.barLow},
   urgent: {backgroundColor: palette.barUrgent},
@@ -66,5 +67,5 @@ const own = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
-  divider: {width: 2, backgroundColor: palette.page},
+  divider: {...flat, width: 2, backgroundColor: palette.page},
 });

@@ -8,6 +8,7 @@ import {useLiveGame} from 'features/liveClock';
 import {gameText} from 'i18n/en/game';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {flat} from 'theme/flat';
 import {radius, space} from 'theme/tokens';
 import {useFixtures} from '../fixtures';
 import {teamHeadHeight, useLayout} from '../layout';
@@ -62,6 +63,7 @@ export function TeamHead({team}: {team: Team}): ReactElement {
 
 const own = StyleSheet.create({
   head: {
+    ...flat,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
@@ -69,7 +71,7 @@ const own = StyleSheet.create({
     borderRadius: radius.md,
   },
   chosen: {boxShadow: `inset 0 0 0 2px ${palette.text}`},
-  naming: {flex: 1, alignItems: 'flex-start'},
+  naming: {...flat, flex: 1, alignItems: 'flex-start'},
   name: {maxWidth: '100%', textAlign: 'left', borderBottomWidth: 3},
   coach: {color: palette.textError},
 });

@@ -9,6 +9,7 @@ import {useLiveGame, useTimed} from 'features/liveClock';
 import {gameText} from 'i18n/en/game';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {flat} from 'theme/flat';
 import {radius, space} from 'theme/tokens';
 import {toneFills, toneLabels} from 'theme/tones';
 import {useFixtures} from '../fixtures';
@@ -44,7 +45,7 @@ function TeamFouls({team}: {team: Team}): ReactElement {
   const {scale} = useLayout();
   return (
     <View accessible style={own.fouls}>
-      <View style={styles.centre}>
+      <View style={[styles.centre, styles.flat]}>
         <LiveFigure
           read={game => teamFouls(game, team)}
           size={19 * scale}
@@ -95,7 +96,7 @@ function TimeoutButton({team}: {team: Team}): ReactElement {
 export function TeamStatus({team}: {team: Team}): ReactElement {
   const height = teamStatusHeight(useLayout());
   return (
-    <View style={[styles.row, {height}]}>
+    <View style={[styles.row, styles.flat, {height}]}>
       <TeamFouls team={team} />
       <TimeoutButton team={team} />
     </View>
@@ -104,6 +105,7 @@ export function TeamStatus({team}: {team: Team}): ReactElement {
 
 const own = StyleSheet.create({
   fouls: {
+    ...flat,
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -111,14 +113,21 @@ const own = StyleSheet.create({
     paddingLeft: 6,
   },
   lamp: {
+    ...flat,
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: palette.unlit,
   },
   lit: {backgroundColor: palette.digits, boxShadow: `0 0 8px ${palette.red}`},
-  timeout: {justifyContent: 'center', gap: 3, borderRadius: radius.md},
-  pips: {flexDirection: 'row', justifyContent: 'center', gap: space.xs},
+  timeout: {...flat, justifyContent: 'center', gap: 3, borderRadius: radius.md},
+  pips: {
+    ...flat,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
   pip: {
+    ...flat,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.textMuted,

@@ -28,7 +28,7 @@ export const Actions = memo((): ReactElement => {
     actOnSelection(who => ({type: 'foul', ...who, foulKind}));
   const hintOf = (kind: FoulKind): string =>
     bench && kind === 'D' ? gameText.pad.coachOut : FOUL_WORDS[kind].hint;
-  const row = [styles.row, styles.fill, {gap}];
+  const row = [styles.row, styles.fill, styles.flat, {gap}];
   const hintSize = Math.floor(Math.min(11 * scale, pad.width / 23));
   return (
     <>

@@ -2,9 +2,13 @@ import {Figure} from 'components/Figure';
 import type {Game, GameEvent} from 'core/game/model';
 import {gameClockText} from 'core/game/clockText';
 import {latestEntries} from 'core/game/log';
+import {useAppSelector} from 'data/redux/hooks';
+import type {RootState} from 'data/redux/store';
 import {entryText} from 'i18n/en/entries';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {flat} from 'theme/flat';
 import {font, space} from 'theme/tokens';
 import {toneFills, toneLabels, type Tone} from 'theme/tones';
 import {useLayout} from '../layout';
@@ -34,11 +38,14 @@ export function entryMessage(game: Game, back: number): Message | null {
     : null;
 }
 
-export function Line(props: Message & {children?: ReactNode}): ReactElement {
-  const {lead, text, tone, testID, children} = props;
+type Read = (state: RootState) => Message | null;
+
+function Words({read}: {read: Read}): ReactElement {
   const {scale} = useLayout();
+  const message = useAppSelector(read, shallowEqual);
+  const {lead, text = '', tone, testID} = message ?? {};
   return (
-    <View style={[own.line, styles.console, tone && toneFills[tone]]}>
+    <>
       {lead !== undefined && (
         <Figure size={12 * scale} style={styles.muted}>
           {lead}
@@ -51,6 +58,20 @@ export function Line(props: Message & {children?: ReactNode}): ReactElement {
         style={tone ? [own.text, toneLabels[tone]] : own.text}>
         {text}
       </Figure>
+    </>
+  );
+}
+
+/** Its words redraw by themselves, and its box only with its tone. */
+export function Line(props: {
+  read: Read;
+  tone?: Tone;
+  children?: ReactNode;
+}): ReactElement {
+  const {read, tone, children} = props;
+  return (
+    <View style={[own.line, styles.console, tone && toneFills[tone]]}>
+      <Words read={read} />
       {children}
     </View>
   );
@@ -58,6 +79,7 @@ export function Line(props: Message & {children?: ReactNode}): ReactElement {
 
 const own = StyleSheet.create({
   line: {
+    ...flat,
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -109,11 +109,13 @@ function useOffers(): Offer[] {
 /** The entry after whichever the first line shows. */
 function EarlierEntry(): ReactElement {
   const cues = useShownCues();
-  const message = useAppSelector(
-    state => entryMessage(liveGameOf(state), newsOf(state, cues) ? 0 : 1),
-    shallowEqual,
+  return (
+    <Line
+      read={state =>
+        entryMessage(liveGameOf(state), newsOf(state, cues) ? 0 : 1)
+      }
+    />
   );
-  return <Line text="" {...message} />;
 }
 
 export const Offers = memo((): ReactElement => {
@@ -123,7 +125,7 @@ export const Offers = memo((): ReactElement => {
   return offers.length === 0 ? (
     <EarlierEntry />
   ) : (
-    <View style={[styles.row, styles.fill, {gap}]}>
+    <View style={[styles.row, styles.fill, styles.flat, {gap}]}>
       {offers.map(({take, ...key}) => (
         <Key key={key.testID} {...key} size={size} lines={2} onAct={take} />
       ))}

@@ -14,7 +14,6 @@ import {entryText} from 'i18n/en/entries';
 import {gameText} from 'i18n/en/game';
 import {storageText} from 'i18n/en/storage';
 import {memo, type ReactElement} from 'react';
-import {shallowEqual} from 'react-redux';
 import {toneLabels, type Tone} from 'theme/tones';
 import {useLayout} from '../layout';
 import {entryMessage, Line, type Message} from './Line';
@@ -70,15 +69,13 @@ function CountdownDigits({tone}: {tone?: Tone}): ReactElement | null {
 
 export const Status = memo((): ReactElement => {
   const cues = useShownCues();
-  const message = useAppSelector(
-    (state): Message =>
-      newsOf(state, cues) ??
-      entryMessage(liveGameOf(state), 0) ?? {text: gameText.pad.hint},
-    shallowEqual,
-  );
+  const tone = useAppSelector(state => newsOf(state, cues)?.tone);
+  const read = (state: RootState): Message =>
+    newsOf(state, cues) ??
+    entryMessage(liveGameOf(state), 0) ?? {text: gameText.pad.hint};
   return (
-    <Line {...message}>
-      <CountdownDigits tone={message.tone} />
+    <Line read={read} tone={tone}>
+      <CountdownDigits tone={tone} />
     </Line>
   );
 });

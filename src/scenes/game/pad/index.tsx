@@ -1,5 +1,5 @@
 import {useAppSelector} from 'data/redux/hooks';
-import type {ReactElement, ReactNode} from 'react';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {useLayout} from '../layout';
 import {Actions} from './Actions';
@@ -9,8 +9,9 @@ import {Status} from './Status';
 /** Stays mounted while hidden, so that a tap only has to show it. */
 function Face(props: {shown: boolean; children: ReactNode}): ReactElement {
   const {pad, gap} = useLayout();
+  const spaced = useMemo(() => StyleSheet.create({face: {gap}}).face, [gap]);
   return (
-    <View style={[pad, {gap}, !props.shown && own.unseen]}>
+    <View style={[pad, spaced, !props.shown && own.unseen]}>
       {props.children}
     </View>
   );
