@@ -2,22 +2,15 @@ import {createElement} from 'react';
 import {createRoot} from 'react-dom/client';
 import App from '../App';
 
-// No button listens to these, yet React would walk the tree for each, four times a tap.
-const UNHEARD = [
-  'pointerover',
-  'pointerout',
-  'gotpointercapture',
-  'lostpointercapture',
-];
-for (const type of UNHEARD) {
-  document.body.addEventListener(
-    type,
-    event =>
-      event.target instanceof HTMLButtonElement && event.stopPropagation(),
-    {capture: true},
-  );
-}
+const root = document.getElementById('root') as HTMLElement;
 
-createRoot(document.getElementById('root') as HTMLElement).render(
-  createElement(App),
-);
+// React listens here for every kind of event. No view takes pointer events in a
+// browser, yet each tap raises six, and React would walk the tree twice for each.
+const listen = root.addEventListener.bind(root);
+root.addEventListener = (...args: Parameters<typeof listen>) => {
+  if (!args[0].includes('pointer')) {
+    listen(...args);
+  }
+};
+
+createRoot(root).render(createElement(App));

@@ -4,22 +4,22 @@ import type {TimeService} from './types';
 const monoAt = (pageTime: number): number =>
   Math.round(performance.timeOrigin + pageTime);
 
-/** A hidden page draws no frames, and a visible one tells an observer just after the next. */
-function afterFrame(task: () => void): void {
+/** Long enough for a slow phone to have shown the frame. */
+const AFTER_FRAME_MS = 50;
+
+function defer(task: () => void): void {
   if (document.hidden) {
     setTimeout(task);
     return;
   }
-  const observer = new IntersectionObserver(() => {
-    observer.disconnect();
-    task();
-  });
-  observer.observe(document.body);
+  // An empty animation is a timer that starts with the next frame.
+  const wait = new Animation(new KeyframeEffect(null, null, AFTER_FRAME_MS));
+  wait.onfinish = task;
+  wait.play();
 }
 
 export const time: TimeService = {
   read: () => ({mono: monoAt(performance.now()), wall: Date.now(), boot: null}),
   touchedAt: timestamp => monoAt(Math.min(timestamp, performance.now())),
-  // Two frames on, the one that draws a tap has surely reached the screen.
-  defer: task => afterFrame(() => afterFrame(task)),
+  defer,
 };

@@ -45,20 +45,13 @@ function Words({read}: {read: Read}): ReactElement {
   const message = useAppSelector(read, shallowEqual);
   const {lead, text = '', tone, testID} = message ?? {};
   return (
-    <>
-      {lead !== undefined && (
-        <Figure size={12 * scale} style={styles.muted}>
-          {lead}
-        </Figure>
-      )}
-      <Figure
-        size={(tone && text.length < SHORT_NEWS ? 17 : 13) * scale}
-        numberOfLines={2}
-        testID={testID}
-        style={tone ? [own.text, toneLabels[tone]] : own.text}>
-        {text}
-      </Figure>
-    </>
+    <Figure
+      size={(tone && text.length < SHORT_NEWS ? 17 : 13) * scale}
+      numberOfLines={2}
+      testID={testID}
+      style={tone ? [own.text, toneLabels[tone]] : own.text}>
+      {lead === undefined ? text : `${lead} · ${text}`}
+    </Figure>
   );
 }
 

@@ -121,11 +121,22 @@ function EarlierEntry(): ReactElement {
 export const Offers = memo((): ReactElement => {
   const {gap, scale, pad} = useLayout();
   const offers = useOffers();
+  // Keys under a chosen player's actions would still be within a screen reader's reach.
+  const covered = useAppSelector(
+    state => offers.length > 0 && state.board.selection !== null,
+  );
   const size = Math.min(16 * scale, pad.width / offers.length / 5);
   return offers.length === 0 ? (
     <EarlierEntry />
   ) : (
-    <View style={[styles.row, styles.fill, styles.flat, {gap}]}>
+    <View
+      style={[
+        styles.row,
+        styles.fill,
+        styles.flat,
+        {gap},
+        covered && styles.hidden,
+      ]}>
       {offers.map(({take, ...key}) => (
         <Key key={key.testID} {...key} size={size} lines={2} onAct={take} />
       ))}

@@ -1,41 +1,45 @@
+import {palette} from 'configuration/palette';
 import {useAppSelector} from 'data/redux/hooks';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {useMemo, type ReactElement} from 'react';
+import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {useLayout} from '../layout';
 import {Actions} from './Actions';
 import {Offers} from './Offers';
 import {Status} from './Status';
 
 /** Stays mounted while hidden, so that a tap only has to show it. */
-function Face(props: {shown: boolean; children: ReactNode}): ReactElement {
-  const {pad, gap} = useLayout();
-  const spaced = useMemo(() => StyleSheet.create({face: {gap}}).face, [gap]);
+function ActionsFace({face}: {face: ViewStyle[]}): ReactElement {
+  const acting = useAppSelector(state => state.board.selection !== null);
   return (
-    <View style={[pad, spaced, !props.shown && own.unseen]}>
-      {props.children}
+    <View style={[face, acting ? own.covering : own.unseen]}>
+      <Actions />
     </View>
   );
 }
 
-/** The chosen player's actions; otherwise the last entries, a countdown or an offer. */
+/** The last entries, a countdown or an offer; over them, the chosen player's actions. */
 export function Pad(): ReactElement {
-  const acting = useAppSelector(state => state.board.selection !== null);
+  const {pad, gap} = useLayout();
+  const face = useMemo(
+    () => [pad, StyleSheet.create({rows: {gap}}).rows],
+    [pad, gap],
+  );
   return (
     <>
-      <Face shown={!acting}>
+      <View style={face}>
         <Status />
         <Offers />
-      </Face>
-      <Face shown={acting}>
-        <Actions />
-      </Face>
+      </View>
+      <ActionsFace face={face} />
     </>
   );
 }
 
-// Only a browser knows `visibility`, which spares it a layout.
-const unseen = Platform.select<object>({
-  web: {visibility: 'hidden'},
-  default: {display: 'none'},
+const own = StyleSheet.create({
+  covering: {backgroundColor: palette.page},
+  // Only a browser knows `visibility`, which spares it a layout.
+  unseen: Platform.select<object>({
+    web: {visibility: 'hidden'},
+    default: {display: 'none'},
+  }),
 });
-const own = StyleSheet.create({unseen});
